@@ -1,0 +1,44 @@
+import type { DateParts, DayNumber, IsoDate, Weekday } from '../../types/time';
+import { DAY_MS } from './units';
+
+const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
+
+/** A `month` or `day` outside its range rolls over into the next unit. */
+export const toDayNumber = (
+  year: number,
+  month: number,
+  day: number,
+): DayNumber => Date.UTC(year, month - 1, day) / DAY_MS;
+
+export const toDateParts = (dayNumber: DayNumber): DateParts => {
+  const date = new Date(dayNumber * DAY_MS);
+  return {
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+  };
+};
+
+export const getDaysInMonth = (year: number, month: number): number =>
+  toDayNumber(year, month + 1, 1) - toDayNumber(year, month, 1);
+
+/** Day 0 (1970-01-01) is a Thursday. */
+export const getWeekday = (dayNumber: DayNumber): Weekday =>
+  ((((dayNumber + 3) % 7) + 7) % 7) + 1;
+
+export const toIsoDate = (dayNumber: DayNumber): IsoDate =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+
+/** `isoDate` must satisfy `isIsoDate`. */
+export const fromIsoDate = (isoDate: IsoDate): DayNumber =>
+  Date.parse(isoDate) / DAY_MS;
+
+/** True when `text` is `YYYY-MM-DD` and names a day that exists. */
+export const isIsoDate = (text: string): boolean => {
+  const match = ISO_DATE_PATTERN.exec(text);
+  if (!match) {
+    return false;
+  }
+  const [year, month, day] = match.slice(1).map(Number);
+  return toIsoDate(toDayNumber(year, month, day)) === text;
+};

@@ -1,0 +1,48 @@
+import type {
+  DayNumber,
+  Instant,
+  MinuteOfDay,
+  TimeZone,
+  WallTime,
+} from '../../types/time';
+import { DAY_MS, MINUTE_MS } from './units';
+
+export const toWallTime = (instant: Instant, zone: TimeZone): WallTime =>
+  instant + zone.getOffsetMs(instant);
+
+/**
+ * A wall time that occurs twice resolves to the first occurrence. One that a
+ * clock change skips moves forward by the length of the gap.
+ */
+export const toInstant = (wallTime: WallTime, zone: TimeZone): Instant => {
+  const offsetBefore = zone.getOffsetMs(wallTime - DAY_MS);
+  const instantBefore = wallTime - offsetBefore;
+  if (zone.getOffsetMs(instantBefore) === offsetBefore) {
+    return instantBefore;
+  }
+  const offsetAfter = zone.getOffsetMs(wallTime + DAY_MS);
+  const instantAfter = wallTime - offsetAfter;
+  return zone.getOffsetMs(instantAfter) === offsetAfter
+    ? instantAfter
+    : instantBefore;
+};
+
+export const getWallDay = (wallTime: WallTime): DayNumber =>
+  Math.floor(wallTime / DAY_MS);
+
+export const getLocalDay = (instant: Instant, zone: TimeZone): DayNumber =>
+  getWallDay(toWallTime(instant, zone));
+
+export const getLocalMinute = (
+  instant: Instant,
+  zone: TimeZone,
+): MinuteOfDay => {
+  const wallTime = toWallTime(instant, zone);
+  return Math.floor((wallTime - getWallDay(wallTime) * DAY_MS) / MINUTE_MS);
+};
+
+export const getInstantAt = (
+  day: DayNumber,
+  minute: MinuteOfDay,
+  zone: TimeZone,
+): Instant => toInstant(day * DAY_MS + minute * MINUTE_MS, zone);

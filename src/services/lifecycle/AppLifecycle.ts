@@ -1,0 +1,7 @@
+import type { Unsubscribe } from '../../types/subscription';
+
+export interface AppLifecycle {
+  /** True while the app is in the foreground. */
+  isActive(): boolean;
+  subscribe(listener: (isActive: boolean) => void): Unsubscribe;
+}

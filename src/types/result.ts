@@ -1,0 +1,2 @@
+export type Result<Value, Failure> =
+  { ok: true; value: Value } | { ok: false; error: Failure };

@@ -1,0 +1,10 @@
+import type { Result } from '../types/result';
+
+export const createSuccess = <Value>(value: Value): Result<Value, never> => ({
+  ok: true,
+  value,
+});
+
+export const createFailure = <const Failure>(
+  error: Failure,
+): Result<never, Failure> => ({ ok: false, error });
