@@ -2,6 +2,7 @@ import type { DateParts, DayNumber, IsoDate, Weekday } from '../../types/time';
 import { DAY_MS } from './units';
 
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
+const SATURDAY = 6;
 
 /** A `month` or `day` outside its range rolls over into the next unit. */
 export const toDayNumber = (
@@ -25,6 +26,9 @@ export const getDaysInMonth = (year: number, month: number): number =>
 /** Day 0 (1970-01-01) is a Thursday. */
 export const getWeekday = (dayNumber: DayNumber): Weekday =>
   ((((dayNumber + 3) % 7) + 7) % 7) + 1;
+
+export const isWeekend = (dayNumber: DayNumber): boolean =>
+  getWeekday(dayNumber) >= SATURDAY;
 
 export const toIsoDate = (dayNumber: DayNumber): IsoDate =>
   new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
