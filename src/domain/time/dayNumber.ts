@@ -4,12 +4,18 @@ import { DAY_MS } from './units';
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
 const SATURDAY = 6;
 
+// Date.UTC reads years 0 to 99 as 1900 to 1999. The Gregorian calendar repeats
+// exactly every 400 years, so dates are computed one cycle later.
+const CYCLE_YEAR_COUNT = 400;
+const CYCLE_DAY_COUNT = 146097;
+
 /** A `month` or `day` outside its range rolls over into the next unit. */
 export const toDayNumber = (
   year: number,
   month: number,
   day: number,
-): DayNumber => Date.UTC(year, month - 1, day) / DAY_MS;
+): DayNumber =>
+  Date.UTC(year + CYCLE_YEAR_COUNT, month - 1, day) / DAY_MS - CYCLE_DAY_COUNT;
 
 export const toDateParts = (dayNumber: DayNumber): DateParts => {
   const date = new Date(dayNumber * DAY_MS);
