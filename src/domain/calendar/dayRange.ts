@@ -8,8 +8,13 @@ export const containsDay = (range: DayRange, day: DayNumber): boolean =>
 export const countDays = ({ start, end }: DayRange): number =>
   Math.max(0, end - start + 1);
 
-export const listDays = (range: DayRange): DayNumber[] =>
-  Array.from({ length: countDays(range) }, (_, index) => range.start + index);
+export const listDays = (range: DayRange): DayNumber[] => {
+  const days: DayNumber[] = [];
+  for (let day = range.start; day <= range.end; day += 1) {
+    days.push(day);
+  }
+  return days;
+};
 
 export const intersectRanges = (
   first: DayRange,

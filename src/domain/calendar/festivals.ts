@@ -4,9 +4,6 @@ import { findLunarMonth } from './lunar';
 
 const SUNDAY = 7;
 
-/** Stands for the last day of the month, the 29th or the 30th. */
-const LAST_DAY = -1;
-
 const LUNAR_FESTIVALS = [
   { id: 'springFestival', month: 1, day: 1 },
   { id: 'lantern', month: 1, day: 15 },
@@ -19,7 +16,6 @@ const LUNAR_FESTIVALS = [
   { id: 'laba', month: 12, day: 8 },
   { id: 'littleNewYearNorth', month: 12, day: 23 },
   { id: 'littleNewYearSouth', month: 12, day: 24 },
-  { id: 'lunarNewYearsEve', month: 12, day: LAST_DAY },
 ] as const;
 
 const FIXED_DATE_FESTIVALS = [
@@ -40,34 +36,51 @@ const SUNDAY_FESTIVALS = [
   { id: 'fathersDay', month: 6, ordinal: 3, firstYear: 1972 },
 ] as const;
 
-export type FestivalId = (
-  typeof LUNAR_FESTIVALS | typeof FIXED_DATE_FESTIVALS | typeof SUNDAY_FESTIVALS
-)[number]['id'];
+export type FestivalId =
+  | 'lunarNewYearsEve'
+  | (typeof LUNAR_FESTIVALS)[number]['id']
+  | (typeof FIXED_DATE_FESTIVALS)[number]['id']
+  | (typeof SUNDAY_FESTIVALS)[number]['id'];
 
-const isLastDayOfMonth = ({ year, month, day, isLeapMonth }: LunarDate) =>
-  day === findLunarMonth(year, month, isLeapMonth)?.length;
+type MonthAndDay = Omit<DateParts, 'year'>;
 
-const findLunarFestival = (lunarDate: LunarDate) =>
-  LUNAR_FESTIVALS.find(
-    ({ month, day }) =>
-      month === lunarDate.month &&
-      !lunarDate.isLeapMonth &&
-      (day === LAST_DAY ? isLastDayOfMonth(lunarDate) : day === lunarDate.day),
-  );
+const getDateKey = ({ month, day }: MonthAndDay): number => month * 100 + day;
 
-const findFixedDateFestival = (date: DateParts) =>
-  FIXED_DATE_FESTIVALS.find(
-    ({ month, day, firstYear }) =>
-      month === date.month && day === date.day && date.year >= firstYear,
-  );
+const indexByDate = <Festival extends MonthAndDay>(
+  festivals: readonly Festival[],
+) => new Map(festivals.map(festival => [getDateKey(festival), festival]));
 
-const findSundayFestival = (date: DateParts) =>
+const LUNAR_FESTIVALS_BY_DATE = indexByDate(LUNAR_FESTIVALS);
+const FIXED_FESTIVALS_BY_DATE = indexByDate(FIXED_DATE_FESTIVALS);
+
+const findLunarFestival = (date: LunarDate): FestivalId | null => {
+  if (date.isLeapMonth) {
+    return null;
+  }
+  if (
+    date.month === 12 &&
+    date.day === findLunarMonth(date.year, 12, false)?.length
+  ) {
+    return 'lunarNewYearsEve';
+  }
+  return LUNAR_FESTIVALS_BY_DATE.get(getDateKey(date))?.id ?? null;
+};
+
+const findSundayFestival = (sunday: DateParts) =>
   SUNDAY_FESTIVALS.find(
-    ({ month, ordinal, firstYear }) =>
-      month === date.month &&
-      ordinal === Math.ceil(date.day / 7) &&
-      date.year >= firstYear,
+    ({ month, ordinal }) =>
+      month === sunday.month && ordinal === Math.ceil(sunday.day / 7),
   );
+
+const findGregorianFestival = (
+  day: DayNumber,
+  date: DateParts,
+): FestivalId | null => {
+  const festival =
+    FIXED_FESTIVALS_BY_DATE.get(getDateKey(date)) ??
+    (getWeekday(day) === SUNDAY ? findSundayFestival(date) : undefined);
+  return festival && date.year >= festival.firstYear ? festival.id : null;
+};
 
 /** `date` and `lunarDate` are the two calendars' dates for `day`. */
 export const listFestivals = (
@@ -76,9 +89,6 @@ export const listFestivals = (
   lunarDate: LunarDate | null,
 ): FestivalId[] =>
   [
-    lunarDate ? findLunarFestival(lunarDate) : undefined,
-    findFixedDateFestival(date),
-    getWeekday(day) === SUNDAY ? findSundayFestival(date) : undefined,
-  ]
-    .filter(festival => festival !== undefined)
-    .map(festival => festival.id);
+    lunarDate && findLunarFestival(lunarDate),
+    findGregorianFestival(day, date),
+  ].filter(id => id !== null);
