@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+import type { Article } from './parseArticle';
+
+export const FONT_DIRECTORY = join(__dirname, '../../src/assets/fonts');
+export const SERIF_FONT_PATH = join(FONT_DIRECTORY, 'CunguiSerif.ttf');
+
+/** The renderer adds these list markers, which the sources need not contain. */
+const LIST_MARKER_CHARACTERS = '•·.0123456789';
+
+/** Returns each distinct character that the app sets in the serif font. */
+export const collectSerifCharacters = (articles: Article[]): string[] => {
+  const texts = articles.flatMap(({ summary, text }) => [
+    summary.title,
+    text.body,
+    text.appreciation ?? '',
+  ]);
+  const characters = [LIST_MARKER_CHARACTERS, ...texts]
+    .join('')
+    .replace(/[\r\n]/g, '');
+  return [...new Set(characters)];
+};
