@@ -27,6 +27,10 @@ describe.each([
   });
 });
 
+test('there are at least 60 essays', () => {
+  expect(essays.length).toBeGreaterThanOrEqual(60);
+});
+
 test('there are at least 40 tips', () => {
   expect(tips.length).toBeGreaterThanOrEqual(40);
 });
