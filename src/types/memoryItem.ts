@@ -22,4 +22,6 @@ export type MemoryItem = {
   articleId: string | null;
   /** The countdown on whose eve this item gets one extra review. */
   countdownId: string | null;
+  /** When the extra review was last done. */
+  extraReviewedAt: Instant | null;
 };

@@ -1,4 +1,4 @@
-import type { Instant } from './time';
+import type { Instant, IsoDate } from './time';
 
 export type PlanSettings = {
   name: string;
@@ -12,7 +12,7 @@ export type SpecialPlan = PlanSettings & { id: string };
 export type TimedPhase = 'work' | 'rest';
 
 /** Work done on one local day. */
-export type DailyWork = { date: string; workedMs: number };
+export type DailyWork = { date: IsoDate; workedSec: number };
 
 export type SpecialSession = {
   id: string;
@@ -28,7 +28,7 @@ export type SpecialSession = {
   phaseEndsAt: Instant;
   pausedRemainingSec: number | null;
   /** How much of the current phase `workedSec` and `dailyWork` account for. */
-  phaseCountedMs: number;
+  phaseCountedSec: number;
   workedSec: number;
   dailyWork: DailyWork[];
   /** True when the user stopped the run before its last phase ended. */

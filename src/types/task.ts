@@ -54,7 +54,7 @@ export type Task = TaskSchedule & {
   state: 'active' | 'done';
   keepReminding: boolean;
   /** When the schedule took effect. Earlier occurrences were never due. */
-  activeSince: Instant;
+  activatedAt: Instant;
   /** One entry per occurrence, ordered by `recordedAt`, bounded in length. */
   occurrenceLog: OccurrenceEntry[];
 };

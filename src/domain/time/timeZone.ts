@@ -6,7 +6,14 @@ const CACHE_SPAN_MS = 4 * DAY_MS;
 
 type SpanOffsets = { before: number; after: number; transitionAt: Instant };
 
-const createOffsetReader = (id: string) => {
+/** Android can report a custom zone such as `GMT+08:00`, which `Intl` rejects. */
+const CUSTOM_ZONE_PATTERN = /^GMT([+-]\d{2}:\d{2})$/;
+
+const createOffsetReader = (id: string): TimeZone['getOffsetMs'] => {
+  const fixedOffset = CUSTOM_ZONE_PATTERN.exec(id)?.[1];
+  if (fixedOffset) {
+    return () => -Date.parse(`1970-01-01T00:00:00${fixedOffset}`);
+  }
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone: id,
     hour12: false,

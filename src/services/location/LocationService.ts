@@ -5,7 +5,6 @@ export type LocationPermission = 'granted' | 'denied' | 'blocked';
 
 /** Coarse, foreground-only location. */
 export interface LocationService {
-  /** Call only after a first `requestPermission`: iOS would otherwise prompt. */
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<LocationPermission>;
   getCoordinates(): Promise<Coordinates>;

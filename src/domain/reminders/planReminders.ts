@@ -1,0 +1,87 @@
+import TinyQueue from 'tinyqueue';
+import type {
+  PlannedReminder,
+  ReminderSource,
+  SourceReminder,
+} from '../../types/reminder';
+import type { Instant, TimeContext } from '../../types/time';
+import type { LaunchData } from '../../types/userData';
+import { listTaskSources } from '../tasks/taskReminders';
+import { listCountdownSources, listHolidaySources } from './dateSources';
+import { DIGEST_COUNT, planDigests } from './digests';
+import { listPhaseSources } from './phaseSources';
+import { compareReminders } from './reminderId';
+import { listReviewSources } from './reviewSources';
+
+/** The most pending notifications that the system keeps. */
+export const SYSTEM_SLOT_COUNT = 64;
+
+/** One slot announces the end of coverage, and the others hold digests. */
+const RESERVED_SLOT_COUNT = 1 + DIGEST_COUNT;
+
+export type ReminderPlan = {
+  /** Nearest first. */
+  reminders: PlannedReminder[];
+  /** The time of the first omitted reminder, or null when every reminder fits. */
+  coveredUntil: Instant | null;
+};
+
+type Cursor = { source: ReminderSource; reminder: SourceReminder };
+
+export const listReminderSources = (
+  data: LaunchData,
+  time: TimeContext,
+): ReminderSource[] => {
+  const sources = listReviewSources(data, time).concat(
+    listPhaseSources(data.activeSession, time.zone),
+    listHolidaySources(data.settings, time.zone),
+  );
+  for (const task of data.tasks) {
+    sources.push(...listTaskSources(task, time.zone));
+  }
+  for (const countdown of data.countdowns) {
+    sources.push(...listCountdownSources(countdown, time.zone));
+  }
+  return sources;
+};
+
+/**
+ * Picks the nearest reminders for `slotCount` slots. When any is omitted, the
+ * reserved slots say so and name the omitted ones that matter most.
+ */
+export const planReminders = (
+  sources: ReminderSource[],
+  { now, zone }: TimeContext,
+  slotCount = SYSTEM_SLOT_COUNT,
+): ReminderPlan => {
+  const queue = new TinyQueue<Cursor>([], (first, second) =>
+    compareReminders(first.reminder, second.reminder),
+  );
+  const enqueueNext = (source: ReminderSource, after: Instant) => {
+    const reminder = source(after);
+    if (reminder) {
+      queue.push({ source, reminder });
+    }
+  };
+  sources.forEach(source => enqueueNext(source, now));
+
+  const reminders: PlannedReminder[] = [];
+  while (reminders.length < slotCount - RESERVED_SLOT_COUNT) {
+    const cursor = queue.pop();
+    if (!cursor) {
+      break;
+    }
+    reminders.push(cursor.reminder);
+    enqueueNext(cursor.source, cursor.reminder.fireAt);
+  }
+
+  const coveredUntil = queue.peek()?.reminder.fireAt ?? null;
+  if (coveredUntil !== null) {
+    const omitted = queue.data.map(cursor => cursor.reminder);
+    reminders.push(
+      { kind: 'coverageEnd', fireAt: coveredUntil },
+      ...planDigests(omitted, zone),
+    );
+  }
+  return { reminders: reminders.slice(0, slotCount), coveredUntil };
+};

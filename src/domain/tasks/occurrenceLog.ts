@@ -1,0 +1,87 @@
+import type {
+  OccurrenceEntry,
+  OccurrenceOutcome,
+  Task,
+} from '../../types/task';
+import type { Instant, TimeContext, TimeZone } from '../../types/time';
+import { MINUTE_MS } from '../time/units';
+import { LOG_LIMITS } from '../validation/limits';
+import { findNextOccurrence, listLastOccurrences } from './occurrences';
+
+export const SNOOZE_MINUTES = 10;
+
+export const findOccurrenceEntry = (
+  task: Task,
+  occurrenceAt: Instant,
+): OccurrenceEntry | undefined =>
+  task.occurrenceLog.find(entry => entry.occurrenceAt === occurrenceAt);
+
+export const isSettled = (entry: OccurrenceEntry | undefined): boolean =>
+  entry !== undefined && entry.outcome !== 'snoozed';
+
+export const listSnoozes = (task: Task): OccurrenceEntry[] =>
+  task.occurrenceLog.filter(entry => entry.outcome === 'snoozed');
+
+export const getSnoozeEnd = (entry: OccurrenceEntry): Instant =>
+  Math.max(entry.recordedAt, entry.occurrenceAt) + SNOOZE_MINUTES * MINUTE_MS;
+
+/** The first occurrence after `after` that is not done, skipped or snoozed. */
+export const findNextOpenOccurrence = (
+  task: Task,
+  after: Instant,
+  zone: TimeZone,
+): Instant | null => {
+  let occurrenceAt = findNextOccurrence(task, after, zone);
+  while (occurrenceAt !== null && findOccurrenceEntry(task, occurrenceAt)) {
+    occurrenceAt = findNextOccurrence(task, occurrenceAt, zone);
+  }
+  return occurrenceAt;
+};
+
+/** The latest occurrences that have fallen due since the schedule took effect, oldest first. */
+export const listPastOccurrences = (
+  task: Task,
+  maxCount: number,
+  { now, zone }: TimeContext,
+): Instant[] => {
+  if (task.mode === 'once') {
+    return task.at <= now ? [task.at] : [];
+  }
+  const query = { after: task.activatedAt, until: now, maxCount };
+  return listLastOccurrences(task, query, zone);
+};
+
+/** Logs an outcome. Settling the only occurrence of a one-off completes the task. */
+export const recordOccurrence = (
+  task: Task,
+  occurrenceAt: Instant,
+  outcome: OccurrenceOutcome,
+  now: Instant,
+): Task => {
+  const entry = { occurrenceAt, outcome, recordedAt: now };
+  const otherEntries = task.occurrenceLog.filter(
+    other => other.occurrenceAt !== occurrenceAt,
+  );
+  return {
+    ...task,
+    state: task.mode === 'once' && isSettled(entry) ? 'done' : task.state,
+    occurrenceLog: [...otherEntries, entry].slice(-LOG_LIMITS.occurrences),
+  };
+};
+
+/**
+ * False when a button on the notification that fired at `notifiedAt` no longer
+ * applies: it was already pressed, or the task has changed since.
+ */
+export const acceptsNotificationAction = (
+  task: Task,
+  occurrenceAt: Instant,
+  notifiedAt: Instant,
+): boolean => {
+  const entry = findOccurrenceEntry(task, occurrenceAt);
+  const isRescheduled = task.mode === 'once' && task.at !== occurrenceAt;
+  if (task.state === 'done' || isRescheduled || isSettled(entry)) {
+    return false;
+  }
+  return entry === undefined || notifiedAt >= getSnoozeEnd(entry);
+};
