@@ -1,15 +1,29 @@
-import { casual as englishChrono } from 'chrono-node/en';
-import { casual as chineseChrono } from 'chrono-node/zh/hans';
 import type { TaskSchedule } from '../../types/task';
 import type { TimeContext } from '../../types/time';
-import { toDateParts, toDayNumber } from '../time/dayNumber';
-import { getInstantAt, getLocalDay } from '../time/wallTime';
+import { getLocalDay } from '../time/wallTime';
+import { assignRoles } from './assignRoles';
+import { buildOnce } from './buildOnce';
+import { buildRepeat } from './buildRepeat';
+import { extractTitle } from './extractTitle';
+import { findPhrases } from './findPhrases';
+import { normalizeText } from './normalizeText';
+import { collectFacts, hasFact, REPEAT_KINDS } from './phrase';
+import { listStartMinutes } from './resolveMinutes';
+import { selectPhrases } from './selectPhrases';
 
 /** Longer text, in UTF-16 code units, is returned without a schedule. */
 export const MAX_SENTENCE_LENGTH = 200;
 
 export type ParsedSentence = { title: string; schedule: TaskSchedule | null };
 
+/**
+ * Splits a Chinese, English or mixed sentence into a title and a schedule.
+ *
+ * `schedule` is null, and `title` is the whole text, when the sentence states
+ * no time, an impossible or ambiguous one, or a repeat that a task cannot
+ * store. The schedule is not validated: a past time or a too-short interval is
+ * returned as stated. `title` is empty when the sentence holds only a time.
+ */
 export const parseSentence = (
   text: string,
   time: TimeContext,
@@ -18,25 +32,24 @@ export const parseSentence = (
   if (text.length > MAX_SENTENCE_LENGTH) {
     return unscheduled;
   }
-  const today = toDateParts(getLocalDay(time.now, time.zone));
-  const reference = new Date(today.year, today.month - 1, today.day, 12);
-  const [result] = [chineseChrono, englishChrono].flatMap(chrono =>
-    chrono.parse(text, reference, { forwardDate: true }),
+  const normalizedText = normalizeText(text);
+  const allPhrases = findPhrases(
+    normalizedText,
+    getLocalDay(time.now, time.zone),
   );
-  if (!result) {
+  const phrases = selectPhrases(
+    normalizedText,
+    assignRoles(normalizedText, allPhrases),
+  );
+  const facts = collectFacts(phrases);
+  const minutes = listStartMinutes(phrases, normalizedText);
+  if (hasFact(facts, 'unresolvable') || minutes.length === 0) {
     return unscheduled;
   }
-  const { start } = result;
-  const day = toDayNumber(
-    start.get('year') ?? today.year,
-    start.get('month') ?? today.month,
-    start.get('day') ?? today.day,
-  );
-  const minute = start.isCertain('hour')
-    ? (start.get('hour') ?? 0) * 60 + (start.get('minute') ?? 0)
-    : 9 * 60;
-  return {
-    title: text.replace(result.text, '').trim(),
-    schedule: { mode: 'once', at: getInstantAt(day, minute, time.zone) },
-  };
+  const schedule = hasFact(facts, ...REPEAT_KINDS)
+    ? buildRepeat(phrases, minutes, time)
+    : buildOnce(phrases, minutes, time);
+  return schedule
+    ? { title: extractTitle(text, normalizedText, phrases), schedule }
+    : unscheduled;
 };

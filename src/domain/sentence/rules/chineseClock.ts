@@ -1,0 +1,127 @@
+import { MIDNIGHT, readClockTime } from '../chronoReader';
+import { CLAUSE_START } from '../leadIns';
+import {
+  NUMERAL_CHARACTER,
+  parseChineseNumber,
+  SMALL_NUMBER,
+} from '../numbers';
+import {
+  CLOCK_MARK,
+  DAY_MARK,
+  matchAnyOf,
+  PERIOD_MARK,
+  RANGE_CONNECTOR,
+  regex,
+  REPEAT_MARK,
+  source,
+  TIME_MARK,
+} from '../patterns';
+import { UNRESOLVABLE } from '../phrase';
+import type { DayPeriod, Fact, PhraseRule } from '../phrase';
+
+const BEFORE_CLOCK = source`(?= *${SMALL_NUMBER} *[点时:.])`;
+const AFTER_DAY = `(?<=[${DAY_MARK}${REPEAT_MARK}])`;
+
+/** 早 and 晚 alone are periods only beside a day or a clock time. */
+const PERIOD_WORDS: [DayPeriod, string][] = [
+  ['smallHours', '凌晨'],
+  [
+    'earlyMorning',
+    `早上|早晨|清晨|一?大?清早|一大早|早间(?!新闻)|${AFTER_DAY}(?:一早|早(?![餐饭点会读操起睡些班市课茶教退]|自习|中?晚)|(?<=${DAY_MARK})晨(?![跑练会读]))|早${BEFORE_CLOCK}`,
+  ],
+  ['morning', '上午'],
+  ['noon', '中午|正午|晌午|午间(?!新闻)'],
+  ['afternoon', '下午|午后|后晌'],
+  ['dusk', '傍晚|黄昏'],
+  ['lateNight', '半夜|午夜(?!场)|深夜(?!食堂)'],
+  [
+    'evening',
+    `晚上|晚间(?!新闻)|夜里|夜晚|夜间(?!模式)|${AFTER_DAY}[晚夜](?![餐饭点会宴些班课宵市]|自习)|[晚夜]${BEFORE_CLOCK}`,
+  ],
+];
+
+export const CHINESE_PERIOD_RULES: PhraseRule[] = PERIOD_WORDS.map(
+  ([period, words]) => ({
+    pattern: new RegExp(words),
+    readFacts: () => [{ kind: 'period', period }],
+  }),
+);
+
+/** A number before one of these is a quantity, not the minutes of a time. */
+const MEASURE_WORD = matchAnyOf(`
+  个 位 人 名 号 楼 层 路 次 斤 克 元 块 万 亿 折 倍 度 米 升 岁 寸 页 份 片 粒 公[里斤] 千[米克] 毫[升米克] 厘米 小时 版 %
+`);
+
+/** Nouns that 点 counts as "points": 三点建议. */
+const COUNTED_NOUN = matchAnyOf(`
+  建议 意见 要求 想法 看法 原因 理由 体会 感想 感受 心得 启示 收获 不足 说明 思考 共识 内容 注意 问题
+  经验 希望 区别 优势 好处 疑问 改进 结论 事项 水(?![电果]) 式 积分 体力 伤害 之间的?距离 确定 透视
+`);
+
+const QUARTERS = '[一1三3]刻钟?';
+const TWO_DIGIT_MINUTES = source`(?:\d{2}(?!\d)|零[一二三四五六七八九\d]|[二三四五六七八九]?十[一二三四五六七八九]?)`;
+const MINUTES = `(?:半(?![导岛决价程]|年|天|个?小时)钟?|${QUARTERS}|过?零?${SMALL_NUMBER} *分(?:钟(?=$|提醒|叫|的时候)|(?![钟享析配]))|${TWO_DIGIT_MINUTES}(?!${NUMERAL_CHARACTER}| *(?:${MEASURE_WORD}|分钟|点)))`;
+const HOUR = `(?<!${NUMERAL_CHARACTER}|[第.])(${SMALL_NUMBER}) *`;
+const MINUTES_TO_HOUR = `差 *(${QUARTERS}|${SMALL_NUMBER} *分?钟?)`;
+
+/** 一点 is mostly "a little", so it needs a position where only a time fits. */
+const NOT_A_LITTLE = '(?![也都儿点不没]|小|心意|东西)';
+const NOT_AFTER_DETERMINER =
+  '(?<![这那哪几有]|以[下上]|如下|总结|补充|列出|提出|强调|记住)';
+
+const parseMinutes = (text: string): number => {
+  if (text.startsWith('半')) {
+    return 30;
+  }
+  const count = parseChineseNumber(text.replace(/[过零 分刻钟]/g, ''));
+  return text.includes('刻') ? count * 15 : count;
+};
+
+const readChineseClock = (hour: string, minutes = 0): Fact[] => [
+  parseChineseNumber(hour) === 24 && minutes === 0
+    ? MIDNIGHT
+    : readClockTime(
+        `${hour}点`,
+        hour.startsWith('0') ? 'padded' : 'plain',
+        minutes,
+      ),
+];
+
+const WHOLE_HOUR_PATTERNS = [
+  regex`${HOUR}[点时](?:钟整?|整(?![理改合修顿治]))`,
+  regex`(?<=${PERIOD_MARK}[ ,的]*)${HOUR}[点时](?![也都儿])`,
+  regex`(?<=${TIME_MARK}[ ,]*${RANGE_CONNECTOR}? *)${HOUR}[点时]${NOT_A_LITTLE}`,
+  regex`${CLAUSE_START}${HOUR}点${NOT_A_LITTLE}(?!${COUNTED_NOUN})`,
+  regex`${NOT_AFTER_DETERMINER}(?!一)${HOUR}点(?![儿点]|\d(?!\d*号)|.{0,2}(?:建议|意见)|${COUNTED_NOUN})`,
+  // 早八
+  regex`(?<=${DAY_MARK}${PERIOD_MARK})([六七八九十])(?!${NUMERAL_CHARACTER}|${MEASURE_WORD}|分)`,
+  regex`(?<![\w.])(\d{1,2})时(?![间候代期速])`,
+  regex`${HOUR}(?:点 *)?(?=${RANGE_CONNECTOR} *${PERIOD_MARK}*${CLOCK_MARK})`,
+];
+
+export const CHINESE_CLOCK_RULES: PhraseRule[] = [
+  {
+    // 三四点 is an estimate.
+    pattern: regex`(?<!十)(?:一两|两三|三四|四五|五六|六七|七八|八九)点钟?|(?<=${TIME_MARK})几点`,
+    readFacts: () => [UNRESOLVABLE],
+  },
+  {
+    pattern: regex`${HOUR}点${MINUTES_TO_HOUR}`,
+    readFacts: ([, hour, minutes]) =>
+      readChineseClock(hour, -parseMinutes(minutes)),
+  },
+  {
+    pattern: regex`${MINUTES_TO_HOUR}到?${HOUR}点钟?`,
+    readFacts: ([, minutes, hour]) =>
+      readChineseClock(hour, -parseMinutes(minutes)),
+  },
+  {
+    pattern: regex`${HOUR}[点时] *(${MINUTES})(?:${SMALL_NUMBER}秒)?`,
+    readFacts: ([, hour, minutes]) =>
+      readChineseClock(hour, parseMinutes(minutes)),
+  },
+  ...WHOLE_HOUR_PATTERNS.map((pattern): PhraseRule => ({
+    pattern,
+    readFacts: ([, hour]) => readChineseClock(hour),
+  })),
+];
