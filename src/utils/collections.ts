@@ -32,4 +32,4 @@ export const toggleNumber = (values: number[], value: number): number[] =>
 export const findById = <Item extends { id: string }>(
   items: Item[],
   id: string | null | undefined,
-): Item | undefined => items.find(item => item.id === id);
+): Item | undefined => (id ? items.find(item => item.id === id) : undefined);

@@ -27,9 +27,9 @@ export type TaskDraft = {
   schedule: ScheduleDraft;
 };
 
-export const createTaskDraft = (id: string): TaskDraft => ({
+export const createTaskDraft = (id: string, title: string): TaskDraft => ({
   id,
-  title: '',
+  title,
   note: '',
   enabled: true,
   keepReminding: false,

@@ -2,10 +2,11 @@ import type {
   DayNumber,
   Instant,
   MinuteOfDay,
+  TimeContext,
   TimeZone,
   WallTime,
 } from '../../types/time';
-import { DAY_MS, MINUTE_MS } from './units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './units';
 
 export const toWallTime = (instant: Instant, zone: TimeZone): WallTime =>
   instant + zone.getOffsetMs(instant);
@@ -30,19 +31,20 @@ export const toInstant = (wallTime: WallTime, zone: TimeZone): Instant => {
 export const getWallDay = (wallTime: WallTime): DayNumber =>
   Math.floor(wallTime / DAY_MS);
 
+export const getWallMinute = (wallTime: WallTime): MinuteOfDay =>
+  Math.floor((wallTime - getWallDay(wallTime) * DAY_MS) / MINUTE_MS);
+
 export const getLocalDay = (instant: Instant, zone: TimeZone): DayNumber =>
   getWallDay(toWallTime(instant, zone));
 
-export const getLocalMinute = (
-  instant: Instant,
-  zone: TimeZone,
-): MinuteOfDay => {
-  const wallTime = toWallTime(instant, zone);
-  return Math.floor((wallTime - getWallDay(wallTime) * DAY_MS) / MINUTE_MS);
-};
+export const getLocalMinute = (instant: Instant, zone: TimeZone): MinuteOfDay =>
+  getWallMinute(toWallTime(instant, zone));
 
 export const getInstantAt = (
   day: DayNumber,
   minute: MinuteOfDay,
   zone: TimeZone,
 ): Instant => toInstant(day * DAY_MS + minute * MINUTE_MS, zone);
+
+export const getNextFullHour = ({ now, zone }: TimeContext): WallTime =>
+  (Math.floor(toWallTime(now, zone) / HOUR_MS) + 1) * HOUR_MS;
