@@ -1,0 +1,3 @@
+import { defineCatalog } from '../defineCatalog';
+
+export const calendar = defineCatalog({ en: {}, zh: {} });

@@ -1,0 +1,74 @@
+import { EMPTY_USER_DATA } from '../../db/database';
+import { DEFAULT_DEVICE_DATA } from '../../db/deviceSchemas';
+import type { BackupError } from '../../domain/backup/backupFormat';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import { serializeBackup } from '../../domain/backup/serializeBackup';
+import type { Result } from '../../types/result';
+import type { UserData } from '../../types/userData';
+import { createFailure, createSuccess } from '../../utils/result';
+import { userDataLoaded } from '../actions';
+import { selectLaunchData } from '../selectors/launchData';
+import { appStateChanged } from '../slices/appSlice';
+import { readClock } from '../slices/clockSlice';
+import { deviceDataChanged, selectEntitlement } from '../slices/deviceSlice';
+import { reminderStateChanged } from '../slices/remindersSlice';
+import type { AppThunk } from '../types';
+import { commitChange, type SaveThunk } from './commitChange';
+import { logDiagnostic } from './deviceData';
+import { cleanUpStorage } from './loadData';
+import { loadFinishedSessions } from './sessions';
+import { clearDiagnosticsIfOff } from './settings';
+
+export const createBackupText =
+  (): SaveThunk<string> => async (dispatch, getState) => {
+    const sessions = await dispatch(loadFinishedSessions());
+    if (!sessions.ok) {
+      return sessions;
+    }
+    const data = {
+      ...selectLaunchData(getState()),
+      finishedSessions: sessions.value,
+    };
+    return createSuccess(serializeBackup(data, dispatch(readClock())));
+  };
+
+export const readBackupText =
+  (text: string): AppThunk<Result<UserData, BackupError>> =>
+  dispatch =>
+    parseBackup(text, dispatch(readClock()));
+
+/** Replaces all user data or none. Records over the free limits are kept. */
+export const replaceUserData = (data: UserData): SaveThunk<void> =>
+  commitChange(() => async (dispatch, _, { database }) => {
+    await database.replaceUserData(data);
+    dispatch(userDataLoaded(data));
+    dispatch(clearDiagnosticsIfOff());
+    dispatch(cleanUpStorage());
+    return createSuccess(undefined);
+  });
+
+/** Removes everything except the entitlement. */
+export const wipeAllData =
+  (): SaveThunk<void> => async (dispatch, getState, context) => {
+    const { database, services, storageQueue, refillQueue } = context;
+    dispatch(reminderStateChanged({ transientReminder: null }));
+    const replaced = await dispatch(replaceUserData(EMPTY_USER_DATA));
+    if (!replaced.ok) {
+      return replaced;
+    }
+    try {
+      await refillQueue.run(() => services.scheduler.cancelAll());
+      await storageQueue.run(async () => {
+        await database.cleanUp();
+        await database.wipeDeviceData();
+        const entitlement = selectEntitlement(getState());
+        dispatch(deviceDataChanged({ ...DEFAULT_DEVICE_DATA, entitlement }));
+        dispatch(appStateChanged({ damagedCount: 0 }));
+      });
+      await services.files.deleteTemporaryFiles();
+      return replaced;
+    } catch {
+      dispatch(logDiagnostic('storageWriteFailed'));
+      return createFailure({ code: 'storageFailed' });
+    }
+  };

@@ -1,0 +1,44 @@
+import { NewerStorageVersionError } from '../../db/storageClient';
+import { userDataLoaded } from '../actions';
+import { appStateChanged, selectLoadStatus } from '../slices/appSlice';
+import {
+  deviceDataChanged,
+  selectUnreportedDamageCount,
+} from '../slices/deviceSlice';
+import type { AppThunk } from '../types';
+import { logDiagnostic } from './deviceData';
+
+/** A failure is harmless: the next launch repeats the clean-up. */
+export const cleanUpStorage =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _, { database, storageQueue }) =>
+    storageQueue
+      .run(database.cleanUp)
+      .catch(() => dispatch(logDiagnostic('storageWriteFailed')));
+
+/** Reads storage unless it is already loaded, and resolves to whether the data is available. */
+export const loadData =
+  (): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, { database, storageQueue }) =>
+    storageQueue.run(async () => {
+      if (selectLoadStatus(getState()) === 'ready') {
+        return true;
+      }
+      try {
+        const { launchData, deviceData } = await database.open();
+        dispatch(userDataLoaded(launchData));
+        dispatch(deviceDataChanged(deviceData));
+      } catch (error) {
+        const isNewer = error instanceof NewerStorageVersionError;
+        const loadStatus = isNewer ? 'newerVersion' : 'readFailed';
+        dispatch(appStateChanged({ loadStatus }));
+        return false;
+      }
+      const damagedCount = database.getDamagedCount();
+      dispatch(appStateChanged({ loadStatus: 'ready', damagedCount }));
+      if (selectUnreportedDamageCount(getState()) > 0) {
+        dispatch(logDiagnostic('recordDamaged'));
+      }
+      dispatch(cleanUpStorage());
+      return true;
+    });

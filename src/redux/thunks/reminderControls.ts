@@ -1,0 +1,59 @@
+import { SECOND_MS } from '../../domain/time/units';
+import type { SystemSettingsPage } from '../../services/reminders/ReminderScheduler';
+import type { TransientReminder } from '../../types/reminder';
+import { readClock } from '../slices/clockSlice';
+import { selectDeliveryLog } from '../slices/deviceSlice';
+import { reminderStateChanged } from '../slices/remindersSlice';
+import type { AppThunk } from '../types';
+import {
+  logDiagnostic,
+  saveDeviceValue,
+  updateDeviceFlags,
+} from './deviceData';
+import { refillReminders } from './refill';
+
+export const TRANSIENT_REMINDER_DELAY_SEC = 5;
+
+export const sendTransientReminder =
+  (kind: TransientReminder['kind']): AppThunk<Promise<void>> =>
+  dispatch => {
+    const { now } = dispatch(readClock());
+    const fireAt = now + TRANSIENT_REMINDER_DELAY_SEC * SECOND_MS;
+    dispatch(reminderStateChanged({ transientReminder: { kind, fireAt } }));
+    return dispatch(refillReminders());
+  };
+
+export const requestNotificationPermission =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { services }) => {
+    try {
+      const permission = await services.scheduler.requestPermission();
+      dispatch(reminderStateChanged({ permission }));
+    } catch {
+      dispatch(logDiagnostic('systemCallFailed'));
+    }
+    await dispatch(updateDeviceFlags({ notificationAsked: true }));
+    await dispatch(refillReminders());
+  };
+
+/** Resolves to false when the system has no such page. */
+export const openSystemSettings =
+  (page: SystemSettingsPage): AppThunk<Promise<boolean>> =>
+  async (dispatch, _, { services }) => {
+    try {
+      await services.scheduler.openSettings(page);
+      return true;
+    } catch {
+      dispatch(logDiagnostic('systemCallFailed'));
+      return false;
+    }
+  };
+
+export const dismissMissedReminders =
+  (): AppThunk<Promise<void>> => (dispatch, getState) => {
+    const log = selectDeliveryLog(getState());
+    const dismissedUntil = log.missed[0]?.fireAt ?? log.dismissedUntil;
+    return dispatch(
+      saveDeviceValue('deliveryLog', { ...log, missed: [], dismissedUntil }),
+    );
+  };
