@@ -1,0 +1,113 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/metrics';
+import type { EditorState } from '../../hooks/useEditor';
+import { useLocalizer } from '../../hooks/useLocalizer';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { Row } from '../Layout/Flex';
+import { AppText } from '../Text/AppText';
+import { DiscardGuard } from './DiscardGuard';
+import { createStyles } from './EditorSheet.styles';
+import { SheetForm } from './SheetForm';
+
+const SLIDE_ANIMATION = { duration: 220 };
+
+/** The library's handle announces itself as an English-only slider. */
+const SheetHandle = () => {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+};
+
+type Props = {
+  title: string;
+  editor: EditorState;
+  /** The sheet's height at text size M. A smaller screen limits it. */
+  height: number;
+  children: ReactNode;
+};
+
+/** The bottom sheet of an editor route. It closes the route once the draft is saved. */
+export const EditorSheet = ({ title, editor, height, children }: Props) => {
+  const styles = useStyles(createStyles);
+  const { t } = useLocalizer();
+  const { textScale } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const snapPoints = useMemo(
+    () => [Math.min(height * textScale, availableHeight)],
+    [availableHeight, height, textScale],
+  );
+  const { isDirty, isSaved } = editor;
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <View style={styles.screen}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={styles.scrim}
+        onPress={navigation.goBack}
+      />
+      <View
+        style={[styles.sheetArea, { marginTop: insets.top + SPACING.xxl }]}
+        onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+      >
+        {availableHeight > 0 && (
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            enablePanDownToClose={!isDirty}
+            animationConfigs={SLIDE_ANIMATION}
+            keyboardBlurBehavior="restore"
+            android_keyboardInputMode="adjustResize"
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={styles.sheet}
+            onClose={navigation.goBack}
+          >
+            <Row style={styles.header}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={navigation.goBack}
+              />
+            </Row>
+            <SheetForm>{children}</SheetForm>
+            <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+              <Button
+                label={t('common.save')}
+                ignoresDoubleTap
+                onPress={editor.saveDraft}
+              />
+            </View>
+          </BottomSheet>
+        )}
+      </View>
+      <DiscardGuard isEnabled={isDirty && !isSaved} />
+    </View>
+  );
+};

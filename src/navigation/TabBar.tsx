@@ -1,0 +1,79 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Brain from 'lucide-react-native/icons/brain';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Sun from 'lucide-react-native/icons/sun';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { View } from 'react-native';
+import { Touchable } from '../components/Button/Touchable';
+import { Icon } from '../components/Icon/Icon';
+import { RootBanner } from '../components/Shell/RootBanner';
+import { AppText } from '../components/Text/AppText';
+import { useLocalizer } from '../hooks/useLocalizer';
+import { useStyles } from '../hooks/useStyles';
+import { RunningStrip } from '../screens/Special/RunningStrip';
+import type { TabParams } from './routes';
+import { createStyles } from './TabBar.styles';
+
+const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
+  Today: Sun,
+  ReviewTab: Brain,
+  TasksTab: ListChecks,
+  ToolsTab: LayoutGrid,
+  MineTab: UserRound,
+};
+
+/** Five labels must fit across the narrowest phone. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
+  const styles = useStyles(createStyles);
+  const { t } = useLocalizer();
+  return (
+    <View>
+      <RootBanner />
+      <RunningStrip />
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabParams;
+            const isSelected = index === state.index;
+            const color = isSelected ? 'primary' : 'muted';
+            const handlePress = () => {
+              // The selected tab's stack pops to its first screen on this event.
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              if (!isSelected) {
+                navigation.navigate(name, route.params);
+              }
+            };
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                style={styles.tab}
+                onPress={handlePress}
+              >
+                <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+                  <Icon icon={TAB_ICONS[name]} color={color} />
+                </View>
+                <AppText
+                  variant={isSelected ? 'tag' : 'detail'}
+                  color={color}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                >
+                  {t(`shell.tabs.${name}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,48 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { RootStackParams } from './routes';
+
+/** A link only opens and fills a screen. It never saves, deletes or unlocks anything. */
+export const linking: LinkingOptions<RootStackParams> = {
+  prefixes: ['cungui://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Today: 'today',
+          ReviewTab: {
+            initialRouteName: 'Review',
+            screens: { Review: 'review', ReviewSession: 'review/due' },
+          },
+          TasksTab: { screens: { Tasks: 'tasks' } },
+          ToolsTab: {
+            initialRouteName: 'Tools',
+            screens: {
+              Tools: 'tools',
+              Special: 'tools/special/:id?',
+              Holidays: 'tools/holidays/:month?',
+              LeavePlanner: 'tools/leave',
+              Span: 'tools/span',
+              Offset: 'tools/offset',
+              Age: 'tools/age',
+              Other: 'tools/other/:id?',
+            },
+          },
+          MineTab: { screens: { Mine: 'mine/:id?' } },
+        },
+      },
+      TaskEditor: 'tasks/new',
+    },
+  },
+  getStateFromPath: (path, config) => {
+    try {
+      return getStateFromPath(path, config);
+    } catch {
+      // Malformed percent-encoding throws; such a link matches no route.
+      return undefined;
+    }
+  },
+};
