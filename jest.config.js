@@ -14,7 +14,12 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
-const transformOptions = {
+const sharedOptions = {
+  // Jest 29 misreads the two-wildcard pattern in chrono-node's exports map.
+  moduleNameMapper: {
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+    '^chrono-node/zh/hans$': require.resolve('chrono-node/zh/hans'),
+  },
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
@@ -23,13 +28,13 @@ module.exports = {
   testTimeout: 120000,
   projects: [
     {
-      ...transformOptions,
+      ...sharedOptions,
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
     {
-      ...transformOptions,
+      ...sharedOptions,
       displayName: 'native',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
