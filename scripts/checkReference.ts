@@ -13,6 +13,7 @@ import type { Comparison, ReferenceCheck } from './reference/comparison';
 import {
   compareHolidays,
   compareTollFreeDays,
+  compareWorkdayRepeats,
   compareWorkingDayCounts,
 } from './reference/scheduleChecks';
 
@@ -26,6 +27,7 @@ const CHECKS: Record<string, ReferenceCheck> = {
   'solar terms': compareSolarTerms,
   'holiday status and name': compareHolidays,
   'working days per year': compareWorkingDayCounts,
+  'workday and rest-day repeats': compareWorkdayRepeats,
   'toll-free status': compareTollFreeDays,
   'sun times within 60 s': compareSunTimes,
 };

@@ -1,8 +1,11 @@
 import { calculateDateSpan } from '../../src/domain/calculators/dateSpan';
 import { getCalendarDay } from '../../src/domain/calendar/calendarDay';
 import { listDays } from '../../src/domain/calendar/dayRange';
+import { findNextOccurrence } from '../../src/domain/tasks/occurrences';
 import { fromIsoDate, toIsoDate } from '../../src/domain/time/dayNumber';
+import { getInstantAt } from '../../src/domain/time/wallTime';
 import type { HolidayId } from '../../src/types/holiday';
+import type { CalendarSchedule } from '../../src/types/task';
 import type { ReferenceCheck } from './comparison';
 import { readHolidaySchedule, readTollFreePeriods } from './referenceFiles';
 
@@ -66,6 +69,31 @@ export const compareTollFreeDays: ReferenceCheck = directory => {
         isTollFree: period !== undefined,
         isDerived: period?.basis === 'derived',
       },
+    };
+  });
+};
+
+const buildSchedule = (kind: 'workdays' | 'restDays'): CalendarSchedule => ({
+  mode: 'calendar',
+  calendarRule: { kind },
+  startAt: Date.parse('2007-01-01T07:30+08:00'),
+  startOffsetMin: 480,
+  endAt: null,
+  endOffsetMin: 480,
+});
+
+/** `zone` must be the process's zone, in which `Date` parses the expected times. */
+export const compareWorkdayRepeats: ReferenceCheck = (directory, zone) => {
+  const { range, isWorkingDay } = readHolidaySchedule(directory);
+  return listDays(range).map(day => {
+    const midnight = getInstantAt(day, 0, zone);
+    const occurrenceAt = Date.parse(`${toIsoDate(day)}T07:30`);
+    const hasOccurrence = (kind: 'workdays' | 'restDays') =>
+      findNextOccurrence(buildSchedule(kind), midnight, zone) === occurrenceAt;
+    return {
+      subject: toIsoDate(day),
+      actual: [hasOccurrence('workdays'), hasOccurrence('restDays')],
+      expected: [isWorkingDay(day), !isWorkingDay(day)],
     };
   });
 };
