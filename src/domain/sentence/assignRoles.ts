@@ -1,11 +1,18 @@
+import { isShorterUnitThanDay } from './durations';
 import { RANGE_CONNECTOR, regex } from './patterns';
-import { collectFacts, DAY_KINDS, hasFact, REPEAT_KINDS } from './phrase';
+import {
+  collectFacts,
+  DAY_KINDS,
+  filterFacts,
+  hasFact,
+  REPEAT_KINDS,
+} from './phrase';
 import type { Fact, Phrase, PhraseRole, PhraseWithRole } from './phrase';
 
 const RANGE_GAP = regex`^ *(?:(?:开始|起)?,?(?:一?直)?${RANGE_CONNECTOR}) *(?:次日|第二天)?$`;
 const BETWEEN_PREFIX = /\bbetween +\S+(?: [ap]m)? +and +$/;
 const UNTIL_PREFIX =
-  /(?:到|至|截止|\b(?:until|till?|through|thru|ending|ends)(?: on| at)?) *$/;
+  /(?:(?<![签报迟收提想遇])到|至|截止|\b(?:until|till?|through|thru|ending|ends)(?: on| at)?) *$/;
 const UNTIL_SUFFIX = /^(?:为止|截止|结束|[之以]?前(?![往台]))/;
 const FROM_PREFIX =
   /(?:从|自|\b(?:from|starting|starts?|beginning)(?: on| at| from)?) *$/;
@@ -14,12 +21,31 @@ const CONTINUATION_GAP = /^ *(?:的|at|on|of)? *$/;
 
 const DATE_KINDS: Fact['kind'][] = [...DAY_KINDS, 'dateRange'];
 
+const inheritsRole = (
+  phrase: Phrase,
+  previous: PhraseWithRole,
+  allFacts: Fact[],
+): boolean => {
+  // In "3-4pm tomorrow" the day belongs to the whole range.
+  if (previous.role === 'rangeEnd' && hasFact(previous.facts, 'clock')) {
+    return !hasFact(phrase.facts, ...DATE_KINDS);
+  }
+  // In "daily until Friday at 8am" the time is that of each occurrence.
+  if (previous.role === 'until' && hasFact(phrase.facts, 'clock', 'period')) {
+    return filterFacts(allFacts, 'interval').some(({ duration }) =>
+      isShorterUnitThanDay(duration),
+    );
+  }
+  return previous.role !== 'at';
+};
+
 const findStatedRole = (
   text: string,
   phrase: Phrase,
   previous: PhraseWithRole | undefined,
-  isRepeat: boolean,
+  allFacts: Fact[],
 ): PhraseRole => {
+  const isRepeat = hasFact(allFacts, ...REPEAT_KINDS);
   const before = text.slice(0, phrase.start);
   const gap = before.slice(previous?.end);
   const after = text.slice(phrase.end);
@@ -32,14 +58,9 @@ const findStatedRole = (
     if (RANGE_GAP.test(gap)) {
       return 'until';
     }
-    const qualifiesWholeRange =
-      previous.role === 'rangeEnd' &&
-      hasFact(previous.facts, 'clock') &&
-      hasFact(phrase.facts, ...DATE_KINDS);
     if (
-      previous.role !== 'at' &&
       CONTINUATION_GAP.test(gap) &&
-      !qualifiesWholeRange
+      inheritsRole(phrase, previous, allFacts)
     ) {
       return previous.role;
     }
@@ -61,13 +82,22 @@ export const assignRoles = (
   text: string,
   phrases: Phrase[],
 ): PhraseWithRole[] => {
-  const isRepeat = hasFact(collectFacts(phrases), ...REPEAT_KINDS);
+  const allFacts = collectFacts(phrases);
   const assigned: PhraseWithRole[] = [];
   for (const phrase of phrases) {
     const role = hasFact(phrase.facts, ...REPEAT_KINDS, 'span', 'advance')
       ? 'at'
-      : findStatedRole(text, phrase, assigned[assigned.length - 1], isRepeat);
+      : findStatedRole(text, phrase, assigned[assigned.length - 1], allFacts);
     assigned.push({ ...phrase, role });
   }
-  return assigned;
+  // In 14号到17号每天, the first half of the range opens the series.
+  return assigned.map((phrase, index) => {
+    const next = assigned[index + 1];
+    const opensRange =
+      next?.role === 'until' &&
+      hasFact(phrase.facts, ...DATE_KINDS) &&
+      !hasFact(phrase.facts, ...REPEAT_KINDS) &&
+      RANGE_GAP.test(text.slice(phrase.end, next.start));
+    return opensRange ? { ...phrase, role: 'from' } : phrase;
+  });
 };

@@ -107,7 +107,7 @@ const buildCalendarRepeat = (
     ),
   ];
   const startAt = resolveCalendarStart(
-    calendarRule,
+    statedRule,
     addImpliedStartDay(startFacts, time),
     minute,
     time,

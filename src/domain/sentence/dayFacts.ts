@@ -47,7 +47,7 @@ export const createFixedDay = (day: DayNumber): Fact => ({
 });
 
 /** `getDayInYear` returns null for a year that lacks the day. */
-export const createYearlyDay = (
+const createYearlyDay = (
   getDayInYear: (year: number) => DayNumber | null,
 ): Fact => ({
   kind: 'day',

@@ -1,4 +1,5 @@
-import type { DayNumber } from '../../types/time';
+import type { TimeContext } from '../../types/time';
+import { getLocalDay } from '../time/wallTime';
 import {
   CLOCK_MARK,
   DAY_MARK,
@@ -8,10 +9,7 @@ import {
 } from './patterns';
 import { DAY_KINDS, hasFact, REPEAT_KINDS } from './phrase';
 import type { Fact, Phrase } from './phrase';
-import {
-  CHINESE_CLOCK_RULES,
-  CHINESE_PERIOD_RULES,
-} from './rules/chineseClock';
+import { CHINESE_CLOCK_RULES } from './rules/chineseClock';
 import {
   CHINESE_DAY_OF_MONTH_RULES,
   CHINESE_DAY_RULES,
@@ -20,6 +18,7 @@ import {
   CHINESE_ADVANCE_RULE,
   CHINESE_DURATION_RULES,
 } from './rules/chineseDurations';
+import { CHINESE_PERIOD_RULES } from './rules/chinesePeriods';
 import { CHINESE_REPEAT_RULES } from './rules/chineseRepeats';
 import {
   ENGLISH_CLOCK_RULES,
@@ -77,8 +76,9 @@ const getMark = (facts: Fact[]): string => {
 /** Returns the disjoint time phrases of `normalizedText` in reading order. */
 export const findPhrases = (
   normalizedText: string,
-  today: DayNumber,
+  time: TimeContext,
 ): Phrase[] => {
+  const today = getLocalDay(time.now, time.zone);
   const phrases: Phrase[] = [];
   let text = normalizedText;
   for (const { pattern, readFacts } of RULES) {
@@ -86,6 +86,7 @@ export const findPhrases = (
       const facts = readFacts(
         Array.from(match, group => group ?? ''),
         today,
+        time,
       );
       if (facts) {
         const start = match.index;

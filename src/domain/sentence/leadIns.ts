@@ -9,9 +9,16 @@ export const CHINESE_SET_VERB = `${CHINESE_POLITENESS}(?:设[置定]?|定|订|�
 export const CHINESE_ALARM = '(?:提醒|闹[钟铃])';
 
 /** Requests to the app, as opposed to the thing to do. */
-export const CHINESE_LEAD_IN = `${CHINESE_POLITENESS}(?:到时候?)?(?:(?:提醒|通知|叫|喊)(?:一?下)?我(?![们的妈爸哥姐弟妹]|老[婆公]|儿子|女儿)(?:一下)?|提醒一下|${CHINESE_REMEMBER}|${CHINESE_SET_VERB}${CHINESE_ALARM})`;
+export const CHINESE_LEAD_IN = `${CHINESE_POLITENESS}(?:到时候?)?(?:(?:提醒|通知|叫|喊)(?:一?下)?我(?![们的妈爸哥姐弟妹]|老[婆公]|儿子|女儿)(?:一下)?|提醒一下|(?<=帮我)记一?下|${CHINESE_REMEMBER}|${CHINESE_SET_VERB}${CHINESE_ALARM})`;
 
-export const ENGLISH_LEAD_IN = source`\b(?:(?:can|could|would) you )?(?:(?:please|pls|plz) )?(?:(?:remind|ping|alert|notify|nudge) me|tell me(?= to\b)|i(?:'d like| would like| want| need) (?:to be reminded|a reminder)|(?:set(?: up)?|add|create|make|(?:send|give) me) (?:an? )?(?:reminder|alarm|alert|notification)|(?:don'?t|do not) (?:let me )?forget|remember(?= to\b))\b`;
+const ENGLISH_POLITENESS =
+  '(?:(?:can|could|would) you |i (?:need|want) you to )?(?:(?:please|pls|plz|just) )?';
+const ENGLISH_REMIND = source`(?:remind|ping|alert|notify|nudge) me|(?:tell me|remind)(?= to\b)|i(?:'d like| would like| want| need) (?:to be reminded|a reminder)`;
+const ENGLISH_REMEMBER = source`(?:don'?t|do not) (?:let me )?forget|remember(?= to\b)`;
+const ENGLISH_SET_ALARM =
+  '(?:set(?: up| me)?|add|create|make|schedule|(?:send|give) me|^new)(?: an?)?(?: new| repeating| recurring)?(?: (?:reminder|alarm|alert|notification)){1,2}';
+
+export const ENGLISH_LEAD_IN = source`\b${ENGLISH_POLITENESS}(?:${ENGLISH_REMIND}|${ENGLISH_REMEMBER}|${ENGLISH_SET_ALARM})\b`;
 
 export const LEAD_IN = `(?:${CHINESE_LEAD_IN}|${ENGLISH_LEAD_IN})`;
 

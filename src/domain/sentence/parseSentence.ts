@@ -1,6 +1,5 @@
 import type { TaskSchedule } from '../../types/task';
 import type { TimeContext } from '../../types/time';
-import { getLocalDay } from '../time/wallTime';
 import { assignRoles } from './assignRoles';
 import { buildOnce } from './buildOnce';
 import { buildRepeat } from './buildRepeat';
@@ -33,10 +32,7 @@ export const parseSentence = (
     return unscheduled;
   }
   const normalizedText = normalizeText(text);
-  const allPhrases = findPhrases(
-    normalizedText,
-    getLocalDay(time.now, time.zone),
-  );
+  const allPhrases = findPhrases(normalizedText, time);
   const phrases = selectPhrases(
     normalizedText,
     assignRoles(normalizedText, allPhrases),

@@ -1,5 +1,5 @@
 import type { CalendarRule, IntervalUnit } from '../../types/task';
-import type { DayNumber, Weekday } from '../../types/time';
+import type { DayNumber, TimeContext, Weekday } from '../../types/time';
 
 /**
  * Returns the first matching day on or after `fromDay`, or null when none
@@ -48,10 +48,7 @@ export type Fact =
   /** Time words that are impossible, vague, or beyond what a task can store. */
   | { kind: 'unresolvable' };
 
-export type FactOfKind<Kind extends Fact['kind']> = Extract<
-  Fact,
-  { kind: Kind }
->;
+type FactOfKind<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
 
 /** Indexes into the sentence; `end` is exclusive. */
 export type TextRange = { start: number; end: number };
@@ -72,7 +69,11 @@ export type PhraseRule = {
    * `groups[0]` is the whole match, and an unmatched group is ''. Returns null
    * when the match is not a time phrase.
    */
-  readFacts: (groups: string[], today: DayNumber) => Fact[] | null;
+  readFacts: (
+    groups: string[],
+    today: DayNumber,
+    time: TimeContext,
+  ) => Fact[] | null;
 };
 
 export const UNRESOLVABLE: Fact = { kind: 'unresolvable' };

@@ -33,6 +33,7 @@ export const expandWeekdayRanges = (tokens: (Weekday | 'range')[]): Weekday[] =>
     return ALL_WEEKDAYS.filter(weekday => (weekday - first + 7) % 7 < dayCount);
   });
 
+export const HOURLY = createInterval({ value: 1, unit: 'hour' });
 export const DAILY = createInterval({ value: 1, unit: 'day' });
 export const WEEKLY = createInterval({ value: 7, unit: 'day' });
 export const FORTNIGHTLY = createInterval({ value: 14, unit: 'day' });

@@ -3,7 +3,7 @@ import { collectFactsByRole, filterFacts, findFact } from './phrase';
 import type { ClockTime, DayPeriod, Fact, PhraseWithRole } from './phrase';
 
 /** The time of a day that is stated without one. */
-export const DEFAULT_MINUTE = 9 * 60;
+const DEFAULT_MINUTE = 9 * 60;
 
 /** Hours of 24 and above belong to the night after the stated day. */
 const PERIOD_HOURS: Record<

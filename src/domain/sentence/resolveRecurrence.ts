@@ -6,7 +6,7 @@ import { sortWeekdays } from './repeatFacts';
 /** The stored day that falls on the last day of every month. */
 const LAST_MONTHLY_DAY = 31;
 
-export type Recurrence =
+type Recurrence =
   | { mode: 'interval'; intervalValue: number; intervalUnit: IntervalUnit }
   | { mode: 'calendar'; calendarRule: CalendarRule };
 

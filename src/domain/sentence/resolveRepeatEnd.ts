@@ -8,7 +8,7 @@ import { resolveDay } from './resolveDay';
 import { listMinutes } from './resolveMinutes';
 import { resolveStart } from './resolveStart';
 
-export const LAST_MINUTE = MINUTES_PER_DAY - 1;
+const LAST_MINUTE = MINUTES_PER_DAY - 1;
 
 /** The inclusive end that "until" `facts` name for a series from `startAt`. */
 export const resolveUntil = (

@@ -53,7 +53,7 @@ const formatSchedule = (schedule: TaskSchedule | null, zone: TimeZone) => {
     .join(' ');
 };
 
-export const parseToLabel = (sentence: string, time = THURSDAY_MORNING) => {
+const parseToLabel = (sentence: string, time = THURSDAY_MORNING) => {
   const { title, schedule } = parseSentence(sentence, time);
   return { title, schedule: formatSchedule(schedule, time.zone) };
 };
@@ -62,7 +62,7 @@ export const parseToLabel = (sentence: string, time = THURSDAY_MORNING) => {
  * Each line is `sentence | title | schedule`. A sentence alone expects no
  * schedule and its whole text as the title. All rows are model-labelled.
  */
-export const readTable = (table: string) =>
+const readTable = (table: string) =>
   table
     .trim()
     .split('\n')

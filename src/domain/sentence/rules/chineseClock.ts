@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../../time/units';
+import { getLocalMinute } from '../../time/wallTime';
 import { MIDNIGHT, readClockTime } from '../chronoReader';
 import { CLAUSE_START } from '../leadIns';
 import {
@@ -17,35 +19,10 @@ import {
   TIME_MARK,
 } from '../patterns';
 import { UNRESOLVABLE } from '../phrase';
-import type { DayPeriod, Fact, PhraseRule } from '../phrase';
+import type { Fact, PhraseRule } from '../phrase';
+import { HOURLY } from '../repeatFacts';
 
-const BEFORE_CLOCK = source`(?= *${SMALL_NUMBER} *[点时:.])`;
-const AFTER_DAY = `(?<=[${DAY_MARK}${REPEAT_MARK}])`;
-
-/** 早 and 晚 alone are periods only beside a day or a clock time. */
-const PERIOD_WORDS: [DayPeriod, string][] = [
-  ['smallHours', '凌晨'],
-  [
-    'earlyMorning',
-    `早上|早晨|清晨|一?大?清早|一大早|早间(?!新闻)|${AFTER_DAY}(?:一早|早(?![餐饭点会读操起睡些班市课茶教退]|自习|中?晚)|(?<=${DAY_MARK})晨(?![跑练会读]))|早${BEFORE_CLOCK}`,
-  ],
-  ['morning', '上午'],
-  ['noon', '中午|正午|晌午|午间(?!新闻)'],
-  ['afternoon', '下午|午后|后晌'],
-  ['dusk', '傍晚|黄昏'],
-  ['lateNight', '半夜|午夜(?!场)|深夜(?!食堂)'],
-  [
-    'evening',
-    `晚上|晚间(?!新闻)|夜里|夜晚|夜间(?!模式)|${AFTER_DAY}[晚夜](?![餐饭点会宴些班课宵市]|自习)|[晚夜]${BEFORE_CLOCK}`,
-  ],
-];
-
-export const CHINESE_PERIOD_RULES: PhraseRule[] = PERIOD_WORDS.map(
-  ([period, words]) => ({
-    pattern: new RegExp(words),
-    readFacts: () => [{ kind: 'period', period }],
-  }),
-);
+const BEIJING_OFFSET_MS = 8 * HOUR_MS;
 
 /** A number before one of these is a quantity, not the minutes of a time. */
 const MEASURE_WORD = matchAnyOf(`
@@ -124,4 +101,21 @@ export const CHINESE_CLOCK_RULES: PhraseRule[] = [
     pattern,
     readFacts: ([, hour]) => readChineseClock(hour),
   })),
+  {
+    pattern: regex`(?:每[个逢到]?|(?<=${REPEAT_MARK}的?))整点(?<!${CLOCK_MARK}.*)`,
+    readFacts: (_groups, _today, { now, zone }) => [
+      HOURLY,
+      { kind: 'delay', minutes: 60 - (getLocalMinute(now, zone) % 60) },
+    ],
+  },
+  // 三点多 is read as 三点.
+  {
+    pattern: regex`(?<=${CLOCK_MARK})多钟?(?![喝吃穿带买看做练少肉媒功])`,
+    readFacts: () => [],
+  },
+  {
+    pattern: /北京时间/,
+    readFacts: (_groups, _today, { now, zone }) =>
+      zone.getOffsetMs(now) === BEIJING_OFFSET_MS ? [] : [UNRESOLVABLE],
+  },
 ];

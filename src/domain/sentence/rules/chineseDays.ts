@@ -31,6 +31,7 @@ import {
 import { UNRESOLVABLE } from '../phrase';
 import type { Fact, PhraseRule } from '../phrase';
 import { findNextRuleDay } from '../../tasks/calendarRule';
+import { CONTRACTED_PERIOD, readContractedPeriod } from './chinesePeriods';
 import { parseChineseWeekday, WEEK, WEEKDAY_NUMERAL } from './chineseWeekdays';
 
 /** The lookbehinds exclude words that end in 下 or 上, such as 一下 and 晚上. */
@@ -104,10 +105,10 @@ export const CHINESE_DAY_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`(${RELATIVE_DAY})(?:(早[上晨]?|晨)|晚上?|夜)(?<!上(?=[班课学传交]))`,
-    readFacts: ([, word, morning], today) => [
+    pattern: regex`(${RELATIVE_DAY})${CONTRACTED_PERIOD}`,
+    readFacts: ([, word, period], today) => [
       readChineseRelativeDay(word, today),
-      { kind: 'period', period: morning ? 'earlyMorning' : 'evening' },
+      readContractedPeriod(period),
     ],
   },
   {
@@ -178,7 +179,8 @@ const DAY_CONTEXT_AFTER = `(?= *(?:[${PERIOD_MARK}${CLOCK_MARK}]|${DATE_PREDICAT
 
 /** N号 is also a house or ticket number, so these run once its context is marked. */
 export const CHINESE_DAY_OF_MONTH_RULES: PhraseRule[] = [
-  regex`(?:${CLAUSE_START}|(?<=${TIME_MARK}的?))${DAY_NUMBER}`,
+  regex`(?:${CLAUSE_START}|(?<=${TIME_MARK}[的和与及或~-]?))${DAY_NUMBER}`,
+  regex`(?<=${DAY_MARK}[和与及或、~-])${DAY_NUMBER}`,
   regex`(?<![路街巷弄道第院村排叫挂]|胡同)${DAY_NUMBER}${DAY_CONTEXT_AFTER}`,
 ].map(pattern => ({
   pattern,

@@ -31,8 +31,8 @@ const DURATION_PART_PATTERN = new RegExp(
   'g',
 );
 
-/** Only hours take a second part, so 每2天30分钟 is not one duration. */
-export const CHINESE_DURATION = `${DURATION_PART}(?:(?<=小时|钟头|h) *零?${CHINESE_NUMBER} *(?:分钟|分|mins?))?`;
+/** Only hours and minutes take a second part, so 每2天30分钟 is not one duration. */
+export const CHINESE_DURATION = `${DURATION_PART}(?:(?<=小时|钟头|h) *零?${CHINESE_NUMBER} *(?:分钟|分|mins?)|(?<=分钟?)零?${CHINESE_NUMBER}秒)?`;
 
 /** `text` is a `CHINESE_DURATION`, or a bare unit that counts once. */
 export const parseChineseDuration = (text: string): Duration =>
@@ -61,15 +61,22 @@ export const CHINESE_DURATION_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`(?:再?[过等] *)?${DURATION_START}(${CHINESE_DURATION}) *(?:${LATER}|[之以]?内(?![容部科]))`,
+    pattern: regex`(?:再?[过等隔] *)?${DURATION_START}(${CHINESE_DURATION}) *(?:${LATER}|[之以]?内(?![容部科]))`,
     readFacts: ([, duration], today) => [
       createDelay(parseChineseDuration(duration), today),
     ],
   },
   {
-    pattern: regex`(?:再等|再?(?<![超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})`,
+    pattern: regex`(?:再等|隔|再?(?<![点超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})`,
     readFacts: ([, duration], today) => [
       createDelay(parseChineseDuration(duration), today),
+    ],
+  },
+  {
+    // A timer needs no 后: 倒计时25分钟, 5分钟提醒我.
+    pattern: regex`(?:倒?计时|定时) *(${CHINESE_DURATION})|^(${CHINESE_DURATION})(?<=秒|分钟|小时)(?:倒计时|(?=提醒|[叫喊]我))`,
+    readFacts: ([, afterTimer, beforeRequest], today) => [
+      createDelay(parseChineseDuration(afterTimer || beforeRequest), today),
     ],
   },
   {

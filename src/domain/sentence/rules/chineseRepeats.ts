@@ -24,6 +24,7 @@ import {
   CHINESE_UNIT,
   parseChineseDuration,
 } from './chineseDurations';
+import { CONTRACTED_PERIOD, readContractedPeriod } from './chinesePeriods';
 import {
   parseChineseWeekday,
   parseChineseWeekdays,
@@ -98,7 +99,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
     readFacts: () => [MONTHLY, createDayOfMonth(1)],
   },
   {
-    pattern: regex`${EVERY}月的? *(${SMALL_NUMBER}) *[号日]`,
+    pattern: regex`(?:${EVERY}月的?|每?逢) *(${SMALL_NUMBER}) *[号日]`,
     readFacts: ([, day]) => [
       MONTHLY,
       createDayOfMonth(parseChineseNumber(day)),
@@ -110,14 +111,14 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
   },
   { pattern: /每?隔周/, readFacts: () => [FORTNIGHTLY] },
   {
-    pattern: regex`(?:每间?隔|每过|每|间?隔) *(${CHINESE_DURATION})|每个?(${CHINESE_UNIT})`,
+    pattern: regex`(?:每间?隔|每过|每|间?隔(?!${CHINESE_DURATION}[以之]?[后再])) *(${CHINESE_DURATION})|每个?(${CHINESE_UNIT})`,
     readFacts: ([, duration, unit]) => [
       createInterval(parseChineseDuration(duration || unit)),
     ],
   },
   {
     // 两小时一次, 三天浇一次花
-    pattern: regex`(?<![点月周期拜])(${CHINESE_DURATION})(?=[^ ,\d]{0,3}[一1]次)`,
+    pattern: regex`(?<![点月周期拜])(${CHINESE_DURATION})(?=[^ ,\d后前内]{0,3}[一1]次)`,
     readFacts: ([, duration]) => [
       createInterval(parseChineseDuration(duration)),
     ],
@@ -127,10 +128,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
     readFacts: () => [DAILY],
   },
   {
-    pattern: /每个?(?:(早[上晨]?)|晚上?|夜)(?<!上(?=[班课学传交]))/,
-    readFacts: ([, morning]) => [
-      DAILY,
-      { kind: 'period', period: morning ? 'earlyMorning' : 'evening' },
-    ],
+    pattern: regex`每个?${CONTRACTED_PERIOD}`,
+    readFacts: ([, period]) => [DAILY, readContractedPeriod(period)],
   },
 ];

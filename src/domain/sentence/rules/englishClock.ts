@@ -49,7 +49,14 @@ const FUNCTION_WORD = matchAnyOf(
   'to at on in for with and or about from until till starting sharp remind please i we daily everyday weekly sat sun wed',
 );
 
-/** A bare number is an hour only where no noun follows: not "at 5 Main Street". */
+const STREET_TYPE = matchAnyOf(
+  'street st road rd avenue ave lane drive boulevard blvd square',
+);
+
+/** Excludes "at 3 stores", "at 5%" and "at 10 Downing Street". */
+const NOT_A_QUANTITY_OR_ADDRESS = source`(?= (?![a-z]+[^su ]s\b|percent|each|per\b|of\b|(?:[a-z]+ ){1,2}${STREET_TYPE}\b))`;
+
+/** Excludes a number that counts the next word: "by 2 inches". */
 const NOT_BEFORE_NOUN = source`(?:-?ish\b|(?![.,:/]\d)(?= *(?:$|[^ \w%°$/+]|${FUNCTION_WORD}\b)))`;
 const NOT_A_RATIO =
   '(?<!(?:比例|比分|比例尺|配比|按|john|psalm|verse|genesis|matthew|romans|ratio|scale|score)[是为]? *)';
@@ -87,9 +94,9 @@ const CLOCK_PATTERNS = [
   regex`\b(1[0-2]|0?[1-9]) ?([0-5]\d)()(?= *[ap]\.?m\b)${MERIDIEM}`,
   regex`${HOUR}${MINUTES}?${MERIDIEM}`,
   regex`${NOT_A_RATIO}(?<![\d$#]|\d[.:])(\d{1,2}) ?: ?(\d\d)(?::\d\d)?()(?![\d:])(?:分(?!享)|-?ish\b)?`,
-  regex`${CLOCK} *o'? ?clock\b`,
+  regex`${CLOCK}(?:[ ']*o'? ?clock|-?ish(?<=${TIME_MARK} \S+))\b`,
   regex`(?<=(?:\b(?:at|by|around|before|until|till|(?:alarm|reminder) for)|@) *)${CLOCK}${NOT_BEFORE_NOUN}`,
-  regex`(?<=(?:^|${TIME_MARK},?|\bme) *at +)${CLOCK}`,
+  regex`(?<=\bat +)(?<!\b(?:look|looking|aim|priced) at +)${CLOCK}${NOT_A_QUANTITY_OR_ADDRESS}`,
   regex`(?<=${PERIOD_MARK} *)(?=\d+\.\d\d)${CLOCK}`,
   regex`(?<=[${DAY_MARK}${PERIOD_MARK}${REPEAT_MARK}] +)${CLOCK}(?= *$| ${FUNCTION_WORD}\b| *- *\d)`,
   regex`${CLOCK}(?= +${PERIOD_MARK})`,

@@ -70,7 +70,7 @@ export const ENGLISH_DURATION_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`\b(?:in|after|within) *${APPROXIMATELY}(${ENGLISH_DURATION})(?:'?s? time\b)?`,
+    pattern: regex`\b(?:in|after|within|(?<=(?:reminder|alarm|timer) )for(?! .*(?:before|prior))) *${APPROXIMATELY}(${ENGLISH_DURATION})(?:'?s? time\b)?(?! (?:in )?advance)`,
     readFacts: ([, duration], today) => [
       createDelay(parseEnglishDuration(duration), today),
     ],

@@ -8,6 +8,7 @@ import {
   createWeekdayRepeat,
   DAILY,
   FORTNIGHTLY,
+  HOURLY,
   MONTHLY,
   REST_DAYS,
   WEEKENDS,
@@ -93,7 +94,7 @@ export const ENGLISH_REPEAT_RULES: PhraseRule[] = [
 ];
 
 const FREQUENCY_WORDS: Record<string, Fact[]> = {
-  hourly: [createInterval({ value: 1, unit: 'hour' })],
+  hourly: [HOURLY],
   daily: [DAILY],
   everyday: [DAILY],
   nightly: [DAILY, { kind: 'period', period: 'evening' }],
