@@ -39,7 +39,16 @@ export const linking: LinkingOptions<RootStackParams> = {
   },
   getStateFromPath: (path, config) => {
     try {
-      return getStateFromPath(path, config);
+      const state = getStateFromPath(path, config);
+      const editorRoute = state?.routes.find(
+        ({ name }) => name === 'TaskEditor',
+      );
+      if (!editorRoute) {
+        return state;
+      }
+      // The editor opens over the task list, where the saved task will appear.
+      const listRoutes = getStateFromPath('tasks', config)?.routes ?? [];
+      return { index: listRoutes.length, routes: [...listRoutes, editorRoute] };
     } catch {
       // Malformed percent-encoding throws; such a link matches no route.
       return undefined;

@@ -1,0 +1,88 @@
+import { HOUR_MS } from '../../src/domain/time/units';
+import { expect, TABLET_VIEWPORT, test } from './support/fixtures';
+import { MEDICINE_TASK, RENT_TASK } from './support/taskRecords';
+
+test.beforeEach(async ({ app }) => {
+  await app.open('/tasks');
+  await app.loadBackup({ tasks: [RENT_TASK, MEDICINE_TASK] });
+});
+
+test('a swipe to the right completes a task', async ({ app }) => {
+  await app.swipeHorizontally(app.getButton(/^Rent/), 130);
+  await expect(app.getButton(/^Rent/)).toBeHidden();
+
+  await app.chooseOption('Completed');
+  await expect(app.getButton('Reopen Rent')).toBeVisible();
+});
+
+test('a swipe to the left deletes a task, and Undo restores it', async ({
+  app,
+}) => {
+  await app.swipeHorizontally(app.getButton(/^Rent/), -130);
+  await expect(app.getButton(/^Rent/)).toBeHidden();
+
+  await app.pressButton('Undo');
+  await expect(app.getButton(/^Rent/)).toBeVisible();
+  expect((await app.preview.pending())[0].title).toBe('Rent');
+});
+
+test('a long press opens the editor', async ({ app }) => {
+  await app.getButton(/^Rent/).click({ delay: 900 });
+  await expect(app.getField('Title')).toHaveValue('Rent');
+});
+
+test('Done on a notification shows in the log and leaves the series running', async ({
+  app,
+}) => {
+  await app.preview.advance(6 * HOUR_MS);
+  await app.getSystemBanner().getByRole('button', { name: 'Done' }).click();
+  await app.pressButton(/^Medicine/);
+
+  await expect(app.getButton('Today 14:00 Done at 14:00')).toBeVisible();
+  await expect(app.getButton('Today 22:00 Upcoming')).toBeVisible();
+});
+
+test('skipping one occurrence cancels only its reminder', async ({ app }) => {
+  await app.pressButton(/^Medicine/);
+  await app.pressButton('Skip');
+  await expect(app.getButton('Today 14:00 Skipped')).toBeVisible();
+
+  const next = (await app.preview.pending()).find(
+    ({ title }) => title === 'Medicine',
+  );
+  expect(next.fireAt).toBe(Date.parse('2027-01-07T22:00:00+08:00'));
+});
+
+test('tapping a notification opens its task from another tab', async ({
+  app,
+}) => {
+  await app.openTab('Tools');
+  await app.preview.advance(HOUR_MS);
+  await app.getSystemBanner().getByRole('button', { name: /^Rent/ }).click();
+
+  await expect(app.getButton('Today 09:00 Not confirmed')).toBeVisible();
+});
+
+test('the list appears beside the detail after a rotation', async ({
+  app,
+  page,
+}) => {
+  await app.pressButton(/^Medicine/);
+  await expect(app.getButton('Add task')).toBeHidden();
+
+  await page.setViewportSize(TABLET_VIEWPORT);
+
+  await expect(app.getButton('Add task')).toBeVisible();
+  await expect(app.getButton('End series')).toBeVisible();
+});
+
+test('a list of 2,000 tasks mounts about a screenful', async ({ app }) => {
+  const tasks = Array.from({ length: 2000 }, (_, index) => ({
+    ...RENT_TASK,
+    id: `task-${index}`,
+  }));
+  await app.loadBackup({ tasks });
+
+  await expect(app.getButton(/^Rent/).nth(3)).toBeVisible();
+  expect(await app.getButton(/^Rent/).count()).toBeLessThan(20);
+});
