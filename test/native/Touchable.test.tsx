@@ -1,13 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Touchable } from '../../src/components/Button/Touchable';
 
 const renderGuardedButtons = () => {
   const onPress = jest.fn();
   render(
-    <>
+    <View>
       <Touchable aria-label="First" ignoresDoubleTap onPress={onPress} />
       <Touchable aria-label="Second" ignoresDoubleTap onPress={onPress} />
-    </>,
+    </View>,
   );
   return onPress;
 };

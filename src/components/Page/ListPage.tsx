@@ -8,6 +8,8 @@ import { PageFrame, type PageFrameProps } from './PageFrame';
 /** Rows move when their due time changes; the viewport must not follow them. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
+const OFFSCREEN_DRAW_DISTANCE = 150;
+
 type Props<Item> = PageFrameProps &
   HeroProps & {
     items: Item[];
@@ -33,6 +35,7 @@ export const ListPage = <Item,>({
   <PageFrame {...props}>
     <FlashList
       data={items}
+      drawDistance={OFFSCREEN_DRAW_DISTANCE}
       keyExtractor={getKey}
       getItemType={getItemType}
       renderItem={({ item }) => (
