@@ -27,6 +27,9 @@ export type ActiveMemoryItem = MemoryItem & { nextDueAt: Instant };
 export const isActiveItem = (item: MemoryItem): item is ActiveMemoryItem =>
   item.nextDueAt !== null;
 
+export const findLastReviewAt = (item: MemoryItem): Instant | null =>
+  item.history.at(-1)?.at ?? null;
+
 export const startCurve = (startAt: Instant): CurvePosition => ({
   startAt,
   stage: 0,
@@ -49,6 +52,20 @@ export const advanceCurve = (
     nextDueAt: Math.max(reviewAt, nextDueAt) + gapMs,
     state: 'active',
   };
+};
+
+/** The due time of each remaining stage, if each is reviewed as soon as it is due. */
+export const projectDueTimes = (
+  position: CurvePosition,
+  now: Instant,
+): Instant[] => {
+  const dueTimes: Instant[] = [];
+  let current = position;
+  while (current.nextDueAt !== null) {
+    dueTimes.push(current.nextDueAt);
+    current = advanceCurve(current, now);
+  }
+  return dueTimes;
 };
 
 export const applyReview = (
