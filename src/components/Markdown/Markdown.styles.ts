@@ -43,7 +43,8 @@ export const createStyles = (
 
   return StyleSheet.create({
     body: { ...prose, gap: SPACING.md },
-    textgroup: prose,
+    // Not a node type, so it does not cascade over the styles of headings.
+    prose,
     heading1: {
       ...heading,
       fontSize: text.title.fontSize,

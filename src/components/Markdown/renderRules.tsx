@@ -16,7 +16,7 @@ export const RENDER_RULES: RenderRules = {
   heading2: renderHeading,
   heading3: renderHeading,
   textgroup: (node, children, _parents, styles) => (
-    <Text key={node.key} selectable style={styles.textgroup}>
+    <Text key={node.key} selectable style={styles.prose}>
       {children}
     </Text>
   ),
@@ -24,7 +24,7 @@ export const RENDER_RULES: RenderRules = {
   link: (node, children) => <Text key={node.key}>{children}</Text>,
   blocklink: (node, children) => <View key={node.key}>{children}</View>,
   image: (node, _children, _parents, styles) => (
-    <Text key={node.key} style={styles.textgroup}>
+    <Text key={node.key} style={styles.prose}>
       {node.attributes.alt}
     </Text>
   ),

@@ -1,3 +1,105 @@
 import { defineCatalog } from '../defineCatalog';
 
-export const library = defineCatalog({ en: {}, zh: {} });
+export const library = defineCatalog({
+  en: {
+    kindFilter: 'Kind of article',
+    kinds: { essay: 'Essays', tip: 'Life tips' },
+    categories: {
+      home: 'Home',
+      kitchen: 'Kitchen and food',
+      travel: 'Travel and tolls',
+      study: 'Study and sleep',
+      fraud: 'Avoiding fraud',
+      seasons: 'Seasonal living',
+    },
+    search: {
+      label: 'Search',
+      clear: 'Clear search',
+      placeholders: { essay: 'Title or author', tip: 'Title or topic' },
+      emptyTitle: 'Nothing found',
+      emptyHints: {
+        essay: 'Try part of a title, its pinyin, an author or an era.',
+        tip: 'Try one word of a title, or a topic such as travel.',
+      },
+    },
+    excerpt: 'Excerpt',
+    characterCount: '{{value}}\u00A0characters',
+    vipBadge: 'VIP',
+    lockedStatus: 'locked, needs VIP',
+    memorisingStatus: 'Memorising',
+    position: '{{order}} of {{total}}',
+    appreciation: 'Appreciation',
+    memorise: 'Memorise this',
+    openReview: 'View review schedule',
+    authority: 'Checked against',
+    disclaimer:
+      'Model-written general information. Follow professional advice and the latest official rules.',
+    previous: 'Previous',
+    next: 'Next',
+    loadFailed: 'This article could not be opened.',
+    locked: {
+      hint: 'The first {{freeCount}} essays are free. VIP opens all {{total}}, each with its appreciation.',
+      action: 'Unlock with VIP',
+    },
+    notFound: {
+      title: 'Article not found',
+      hint: 'The link may be mistyped, or need a newer version of the app.',
+      action: 'Browse all articles',
+    },
+    readingTitle: 'Reading',
+    noSelection: {
+      title: 'Choose something to read',
+      hint: 'Pick an essay or a life tip from the list.',
+    },
+  },
+  zh: {
+    kindFilter: '文章类别',
+    kinds: { essay: '古文赏析', tip: '生活常识' },
+    categories: {
+      home: '居家生活',
+      kitchen: '厨房饮食',
+      travel: '交通出行',
+      study: '学习与睡眠',
+      fraud: '防骗维权',
+      seasons: '四季起居',
+    },
+    search: {
+      label: '搜索',
+      clear: '清除搜索',
+      placeholders: { essay: '搜索篇名或作者', tip: '搜索标题或分类' },
+      emptyTitle: '没有找到相关文章',
+      emptyHints: {
+        essay: '试试篇名中的几个字、拼音、作者或朝代。',
+        tip: '试试标题中的一个词，或“出行”这样的分类。',
+      },
+    },
+    excerpt: '节选',
+    characterCount: '{{value}}\u00A0字',
+    vipBadge: 'VIP',
+    lockedStatus: '未解锁，需要 VIP',
+    memorisingStatus: '背诵中',
+    position: '第 {{order}} 篇，共 {{total}} 篇',
+    appreciation: '赏析',
+    memorise: '背诵这篇',
+    openReview: '查看复习计划',
+    authority: '核对依据',
+    disclaimer: '本文由 AI 模型撰写，仅供参考，请以专业意见和最新规定为准。',
+    previous: '上一篇',
+    next: '下一篇',
+    loadFailed: '这篇文章暂时无法打开。',
+    locked: {
+      hint: '前 {{freeCount}} 篇免费阅读，开通 VIP 可阅读全部 {{total}} 篇原文与赏析。',
+      action: '开通 VIP 解锁',
+    },
+    notFound: {
+      title: '找不到这篇文章',
+      hint: '链接可能有误，或需要更新到新版本。',
+      action: '浏览全部文章',
+    },
+    readingTitle: '阅读',
+    noSelection: {
+      title: '选一篇来读',
+      hint: '从列表中选择一篇古文或生活常识。',
+    },
+  },
+});

@@ -39,6 +39,15 @@ test('a heading has the heading role', () => {
   expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
 });
 
+test('a heading is larger and bolder than body text', () => {
+  render(<Markdown>## Privacy</Markdown>);
+
+  expect(screen.getByText('Privacy')).toHaveStyle({
+    fontSize: 17,
+    fontWeight: '700',
+  });
+});
+
 test('serif text follows the theme and the text size', () => {
   render(
     <ThemeContext value={createTheme(true, 'L')}>
