@@ -4,17 +4,36 @@ import type {
   Task,
 } from '../../types/task';
 import type { Instant, TimeContext, TimeZone } from '../../types/time';
-import { MINUTE_MS } from '../time/units';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { LOG_LIMITS } from '../validation/limits';
-import { findNextOccurrence, listLastOccurrences } from './occurrences';
+import {
+  findNextOccurrence,
+  followsWallClock,
+  listLastOccurrences,
+} from './occurrences';
 
 export const SNOOZE_MINUTES = 10;
+
+/** Half of the shortest day, so an entry matches at most one. */
+const MAX_TRAVEL_SHIFT_MS = 11.5 * HOUR_MS;
+
+/** Travel moves the occurrences of a wall-clock repeat, and their entries still apply. */
+const isEntryFor = (
+  task: Task,
+  entry: OccurrenceEntry,
+  occurrenceAt: Instant,
+): boolean =>
+  entry.occurrenceAt === occurrenceAt ||
+  (Math.abs(entry.occurrenceAt - occurrenceAt) < MAX_TRAVEL_SHIFT_MS &&
+    entry.occurrenceAt > task.activatedAt &&
+    task.mode !== 'once' &&
+    followsWallClock(task));
 
 export const findOccurrenceEntry = (
   task: Task,
   occurrenceAt: Instant,
 ): OccurrenceEntry | undefined =>
-  task.occurrenceLog.find(entry => entry.occurrenceAt === occurrenceAt);
+  task.occurrenceLog.find(entry => isEntryFor(task, entry, occurrenceAt));
 
 export const isSettled = (entry: OccurrenceEntry | undefined): boolean =>
   entry !== undefined && entry.outcome !== 'snoozed';
@@ -60,7 +79,7 @@ export const recordOccurrence = (
 ): Task => {
   const entry = { occurrenceAt, outcome, recordedAt: now };
   const otherEntries = task.occurrenceLog.filter(
-    other => other.occurrenceAt !== occurrenceAt,
+    other => !isEntryFor(task, other, occurrenceAt),
   );
   return {
     ...task,

@@ -30,7 +30,11 @@ export const listOccurrenceTimeline = (
       times.push(nextAt);
     }
   }
-  return Array.from(new Set(times))
+  const loggedTimes = times.map(
+    occurrenceAt =>
+      findOccurrenceEntry(task, occurrenceAt)?.occurrenceAt ?? occurrenceAt,
+  );
+  return Array.from(new Set(loggedTimes))
     .sort((first, second) => second - first)
     .slice(0, maxCount)
     .map(occurrenceAt => ({

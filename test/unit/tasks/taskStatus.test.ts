@@ -6,6 +6,7 @@ import {
   isTaskDone,
   listTasksByDueTime,
 } from '../../../src/domain/tasks/taskStatus';
+import { createTimeZone } from '../../../src/domain/time/timeZone';
 import { HOUR_MS } from '../../../src/domain/time/units';
 import { createOneOffTask, createRepeatTask } from '../../support/builders';
 import {
@@ -113,4 +114,26 @@ test('the occurrence log keeps its newest 200 entries', () => {
   }
   expect(task.occurrenceLog).toHaveLength(200);
   expect(task.occurrenceLog[0].occurrenceAt).toBe(NINE + 100 * HOUR_MS);
+});
+
+test('a daily occurrence that is done does not fall due again after westward travel', () => {
+  const daily = createRepeatTask({ intervalValue: 1, intervalUnit: 'day' });
+  const london = createTimeZone('Europe/London');
+  const status = getTaskStatus(
+    recordOccurrence(daily, NINE, 'done', NINE),
+    createTime('2027-01-07 08:00', london),
+  );
+  expect(formatLocalTime(status.dueAt, london)).toBe('2027-01-08 09:00');
+});
+
+test('a daily occurrence that is done does not settle a later time chosen afterwards', () => {
+  const moved = createRepeatTask({
+    intervalValue: 1,
+    intervalUnit: 'day',
+    startAt: ELEVEN,
+    activatedAt: TIME.now,
+  });
+  expect(
+    getTaskStatus(recordOccurrence(moved, NINE, 'done', NINE), TIME).dueAt,
+  ).toBe(ELEVEN);
 });
