@@ -19,7 +19,10 @@ export const getPhaseDurationSec = (
 ): number => (phase === 'work' ? plan.workMin : plan.restMin) * 60;
 
 const getUncountedSec = (session: RunningSession): number =>
-  getPhaseDurationSec(session.plan, session.phase) - session.phaseCountedSec;
+  Math.max(
+    0,
+    getPhaseDurationSec(session.plan, session.phase) - session.phaseCountedSec,
+  );
 
 /** Never negative, and never more than the phase has left if the clock is set back. */
 export const getRemainingSec = (
@@ -65,6 +68,9 @@ const countElapsedTime = (
 ): RunningSession => {
   const uncountedSec = getUncountedSec(session);
   const elapsedSec = uncountedSec - getRemainingSec(session, now);
+  if (elapsedSec === 0) {
+    return session;
+  }
   const workedSec = session.phase === 'work' ? elapsedSec : 0;
   const startAt = session.phaseEndsAt - uncountedSec * SECOND_MS;
   return {
@@ -74,6 +80,13 @@ const countElapsedTime = (
     dailyWork: addDailyWork(session.dailyWork, startAt, workedSec, zone),
   };
 };
+
+/** Records the progress so far, which a clock set back afterwards cannot undo. */
+export const checkpointSession = (
+  session: SpecialSession,
+  time: TimeContext,
+): SpecialSession =>
+  isRunning(session) ? countElapsedTime(session, time) : session;
 
 const finishSession = (
   session: SpecialSession,
@@ -149,6 +162,19 @@ export const resumeSession = (
         phaseEndsAt: time.now + getRemainingSec(session, time.now) * SECOND_MS,
         pausedRemainingSec: null,
       };
+
+/**
+ * `observedAt` is the latest instant that the run is known to have reached. If
+ * the clock now reads earlier, the run continues from where it was then.
+ */
+export const correctClockSetBack = (
+  session: SpecialSession,
+  observedAt: Instant,
+  time: TimeContext,
+): SpecialSession =>
+  isRunning(session) && time.now < observedAt
+    ? resumeSession(pauseSession(session, { ...time, now: observedAt }), time)
+    : session;
 
 export const skipPhase = (
   stored: SpecialSession,
