@@ -18,8 +18,10 @@ import { parseIsoDateTime } from '../time/isoDateTime';
 import {
   BACKUP_APP,
   BACKUP_VERSION,
+  type Backup,
   type BackupError,
   type BackupListName,
+  ENCODING_CHECK,
   MAX_BACKUP_BYTES,
 } from './backupFormat';
 import {
@@ -31,6 +33,9 @@ import {
 } from './recordDefaults';
 
 const MAX_LABEL_LENGTH = 30;
+
+/** A UTF-8 decoder yields U+FFFD for invalid bytes, and NUL for UTF-16 text. */
+const DECODING_ARTIFACTS = ['\ufffd', '\0'];
 
 const IsoInstantSchema: InstantSchema = v.pipe(
   v.string(),
@@ -73,12 +78,15 @@ const parseJson = (text: string): unknown => {
   if (trimmedText === '') {
     throw new BackupValidationError({ code: 'empty' });
   }
+  // The last character is exempt: truncation can split a valid sequence.
+  const body = trimmedText.slice(0, -1);
+  if (DECODING_ARTIFACTS.some(character => body.includes(character))) {
+    throw new BackupValidationError({ code: 'notUtf8' });
+  }
   try {
     return JSON.parse(trimmedText);
   } catch {
-    // UTF-16 text that was read as UTF-8 is full of NUL characters.
-    const code = trimmedText.includes('\0') ? 'notUtf8' : 'notJson';
-    throw new BackupValidationError({ code });
+    throw new BackupValidationError({ code: 'notJson' });
   }
 };
 
@@ -92,6 +100,9 @@ const readEnvelope = (text: string): RawRecord => {
   }
   if (file.version !== BACKUP_VERSION) {
     throw new BackupValidationError({ code: 'invalidField', field: 'version' });
+  }
+  if ((file.encodingCheck ?? ENCODING_CHECK) !== ENCODING_CHECK) {
+    throw new BackupValidationError({ code: 'garbledText' });
   }
   return file;
 };
@@ -196,9 +207,14 @@ const readUserData = (file: RawRecord, time: TimeContext): UserData => {
 export const parseBackup = (
   text: string,
   time: TimeContext,
-): Result<UserData, BackupError> => {
+): Result<Backup, BackupError> => {
   try {
-    return createSuccess(readUserData(readEnvelope(text), time));
+    const file = readEnvelope(text);
+    const exportedAt = v.safeParse(IsoInstantSchema, file.exportedAt);
+    return createSuccess({
+      ...readUserData(file, time),
+      exportedAt: exportedAt.success ? exportedAt.output : null,
+    });
   } catch (error) {
     if (error instanceof BackupValidationError) {
       return createFailure(error.detail);

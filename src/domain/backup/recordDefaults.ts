@@ -88,6 +88,7 @@ export const addSessionDefaults = (
   { zone }: TimeContext,
 ): RawRecord => {
   const plan = plansById.get(record.planId);
+  const isFinished = record.phase === 'finished';
   const isPaused = record.phase === 'paused';
   const pausedCountedSec =
     plan && isPaused
@@ -95,9 +96,9 @@ export const addSessionDefaults = (
         readNumber(record.pausedRemainingSec)
       : 0;
   return {
-    plan: plan ?? (record.phase === 'finished' ? UNKNOWN_PLAN : undefined),
-    endedAt: null,
-    phaseEndsAt: record.endedAt,
+    plan: plan ?? (isFinished ? UNKNOWN_PLAN : undefined),
+    endedAt: isFinished ? record.phaseEndsAt : null,
+    phaseEndsAt: isPaused ? record.startedAt : record.endedAt,
     pausedRemainingSec: null,
     pausedPhase: isPaused ? 'work' : null,
     phaseCountedSec: Math.max(0, pausedCountedSec),

@@ -3,7 +3,7 @@ import type { TimeContext } from '../../types/time';
 import type { UserData } from '../../types/userData';
 import { isTaskDone } from '../tasks/taskStatus';
 import { toIsoDateTime } from '../time/isoDateTime';
-import { BACKUP_APP, BACKUP_VERSION } from './backupFormat';
+import { BACKUP_APP, BACKUP_VERSION, ENCODING_CHECK } from './backupFormat';
 
 /** Every field that holds an instant is named `at` or ends in `At`. */
 const isInstantField = (name: string): boolean =>
@@ -35,6 +35,7 @@ export const serializeBackup = (data: UserData, time: TimeContext): string => {
   const backup = {
     app: BACKUP_APP,
     version: BACKUP_VERSION,
+    encodingCheck: ENCODING_CHECK,
     exportedAt: time.now,
     settings: data.settings,
     countdowns: data.countdowns.map(sortFields),
@@ -45,9 +46,11 @@ export const serializeBackup = (data: UserData, time: TimeContext): string => {
       .concat(data.activeSession ?? [])
       .map(sortFields),
   };
-  return JSON.stringify(backup, (name, value) =>
+  const text = JSON.stringify(backup, (name, value) =>
     typeof value === 'number' && isInstantField(name)
       ? toIsoDateTime(value, time.zone)
       : value,
   );
+  // An import takes an unescaped U+FFFD for a decoding error.
+  return text.replace(/\ufffd/g, '\\ufffd');
 };

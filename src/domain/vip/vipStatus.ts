@@ -2,7 +2,9 @@ import type { Entitlement } from '../../types/entitlement';
 import type { Instant } from '../../types/time';
 import { DAY_MS } from '../time/units';
 
-const OFFLINE_TRUST_MS = 7 * DAY_MS;
+export const OFFLINE_TRUST_DAYS = 7;
+
+const OFFLINE_TRUST_MS = OFFLINE_TRUST_DAYS * DAY_MS;
 const MAX_CLOCK_SKEW_MS = DAY_MS;
 
 /** `unverified` is a saved VIP that the store must confirm before it applies again. */

@@ -66,11 +66,6 @@ export const mine = defineCatalog({
         hint: 'Turn it on in Mine to record error codes.',
       },
     },
-    licences: {
-      credits: 'Content and data',
-      componentCount_one: '{{count}} component',
-      componentCount_other: '{{count}} components',
-    },
   },
   zh: {
     subtitle: '无需账号，记录只保存在本机',
@@ -130,10 +125,6 @@ export const mine = defineCatalog({
         title: '诊断已关闭',
         hint: '在“我的”中开启后，才会记录错误代码。',
       },
-    },
-    licences: {
-      credits: '内容与数据',
-      componentCount_other: '{{count}} 个组件',
     },
   },
 });

@@ -1,0 +1,2 @@
+import type { Licence } from '../../../types/licence';
+export const LICENCES: Licence[] = [];
