@@ -17,11 +17,11 @@ export type TasksStackParams = { Tasks: DetailParams };
 export type ToolsStackParams = {
   Tools: undefined;
   Special: DetailParams;
-  Holidays: { month?: string } | undefined;
+  Holidays: { month?: string; day?: string } | undefined;
   LeavePlanner: undefined;
   Span: { from?: string; to?: string } | undefined;
   Offset: { from?: string; days?: string } | undefined;
-  Age: { birth?: string } | undefined;
+  Age: { birth?: string; lunar?: string; leap?: string } | undefined;
   Other: DetailParams;
 };
 

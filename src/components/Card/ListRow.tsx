@@ -10,7 +10,8 @@ import { createStyles } from './ListRow.styles';
 export type RowAction = { label: string; onPress: () => void };
 
 type Props = Omit<TouchableProps, 'children'> & {
-  title: string;
+  /** A string is cut at two lines; nested text is never cut. */
+  title: ReactNode;
   detail?: string;
   /** The colour of the left edge. A row without a tone has no edge. */
   tone?: Tone;
@@ -66,7 +67,7 @@ export const ListRow = ({
           <AppText
             variant="row"
             color={isStruckThrough ? 'muted' : 'text'}
-            numberOfLines={2}
+            numberOfLines={typeof title === 'string' ? 2 : undefined}
             style={isStruckThrough && styles.struckThrough}
           >
             {title}

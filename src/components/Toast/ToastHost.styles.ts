@@ -7,6 +7,7 @@ export const TOAST_BOTTOM_OFFSET = 96;
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    // Leaves the add button uncovered.
     area: {
       width: '100%',
       paddingLeft: SPACING.xl,
@@ -15,14 +16,13 @@ export const createStyles = ({ colors }: Theme) =>
     },
     toast: {
       maxWidth: 420,
-      alignSelf: 'flex-start',
       paddingHorizontal: SPACING.lg,
       borderRadius: RADIUS.field,
       backgroundColor: colors.toast,
       boxShadow: SHADOW.raised,
     },
     error: { backgroundColor: colors.danger },
-    message: { paddingVertical: SPACING.md },
+    message: { flex: 1, paddingVertical: SPACING.md },
     action: { alignItems: 'flex-end', justifyContent: 'center' },
     actionLabel: { color: colors.toastAction },
   });
