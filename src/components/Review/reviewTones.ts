@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { Tone } from '../../constants/palette';
 import type { ReviewGroup } from '../../domain/review/reviewStatus';
 
@@ -6,3 +8,8 @@ export const REVIEW_TONES: Record<ReviewGroup, Tone> = {
   upcoming: 'primary',
   finished: 'success',
 };
+
+export const RESULT_STYLES = {
+  reviewed: { icon: Check, tone: 'success' },
+  forgot: { icon: RotateCcw, tone: 'warning' },
+} as const;

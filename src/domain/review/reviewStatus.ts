@@ -1,6 +1,6 @@
-import type { MemoryItem } from '../../types/memoryItem';
+import type { MemoryItem, ReviewResult } from '../../types/memoryItem';
 import type { Instant } from '../../types/time';
-import { findLastReviewAt } from './curve';
+import { advanceCurve, findLastReviewAt, startCurve } from './curve';
 import { findExtraDueAt, getEveStart, type ReviewContext } from './extraReview';
 
 export const REVIEW_GROUPS = ['due', 'upcoming', 'finished'] as const;
@@ -34,6 +34,21 @@ export const getReviewStatus = (
   return dueAt === null
     ? { group: 'finished', item, dueAt, isExtra: false }
     : { group: dueAt <= now ? 'due' : 'upcoming', item, dueAt, isExtra };
+};
+
+/** The answers on offer, each with the due time that it would give. */
+export const listReviewOutcomes = (
+  { item, isExtra }: PendingReview,
+  now: Instant,
+): { result: ReviewResult; nextDueAt: Instant | null }[] => {
+  if (item.state === 'finished') {
+    return [{ result: 'reviewed', nextDueAt: null }];
+  }
+  const reviewedPosition = isExtra ? item : advanceCurve(item, now);
+  return [
+    { result: 'forgot', nextDueAt: startCurve(now).nextDueAt },
+    { result: 'reviewed', nextDueAt: reviewedPosition.nextDueAt },
+  ];
 };
 
 /** Pending reviews are ordered by due time, and finished items newest first. */

@@ -1,0 +1,78 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { Button } from '../../../components/Button/Button';
+import { Card } from '../../../components/Card/Card';
+import { Page } from '../../../components/Page/Page';
+import { AppText } from '../../../components/Text/AppText';
+import { getReviewStatus } from '../../../domain/review/reviewStatus';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useLocalizer } from '../../../hooks/useLocalizer';
+import { useReviewActions } from '../../../hooks/useReviewActions';
+import { selectReviewContext } from '../../../redux/selectors/reviews';
+import type { MemoryItem } from '../../../types/memoryItem';
+import { AnswerButtons } from './AnswerButtons';
+import { EssayLink } from './EssayLink';
+import { ExtraReviewNote } from './ExtraReviewNote';
+import { HistoryCard } from './HistoryCard';
+import { StageTimeline } from './StageTimeline';
+import { StatusPills } from './StatusPills';
+
+type Props = { item: MemoryItem; onBack?: () => void; onDeleted: () => void };
+
+export const ReviewDetail = ({ item, onBack, onDeleted }: Props) => {
+  const { t } = useLocalizer();
+  const actions = useReviewActions(item.id);
+  const status = getReviewStatus(item, useAppSelector(selectReviewContext));
+
+  const handleDelete = async () => {
+    if ((await actions.deleteItem()).ok) {
+      onDeleted();
+    }
+  };
+
+  return (
+    <Page
+      title={t('review.detail.title')}
+      onBack={onBack}
+      action={{
+        icon: Pencil,
+        label: t('common.edit'),
+        onPress: actions.openEditor,
+      }}
+    >
+      <Card>
+        <AppText variant="title" selectable>
+          {item.title}
+        </AppText>
+        <StatusPills status={status} />
+        {item.note !== '' && (
+          <AppText variant="input" selectable>
+            {item.note}
+          </AppText>
+        )}
+        <ExtraReviewNote item={item} />
+        <EssayLink articleId={item.articleId} />
+      </Card>
+      {status.group === 'finished' ? (
+        <Button
+          label={t('review.actions.restart')}
+          icon={RotateCcw}
+          variant="outlined"
+          ignoresDoubleTap
+          onPress={actions.restartItem}
+        />
+      ) : (
+        <AnswerButtons review={status} onAnswer={actions.answerReview} />
+      )}
+      <StageTimeline item={item} />
+      {item.history.length > 0 && <HistoryCard history={item.history} />}
+      <Button
+        label={t('common.delete')}
+        icon={Trash}
+        variant="dangerOutlined"
+        onPress={handleDelete}
+      />
+    </Page>
+  );
+};
