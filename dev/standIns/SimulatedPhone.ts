@@ -88,8 +88,8 @@ export class SimulatedPhone {
   async advance(durationMs: number): Promise<void> {
     const endAt = this.clock.getNow() + durationMs;
     let alarm = this.scheduler.findNextAlarm();
-    while (alarm && alarm.fireAt <= endAt) {
-      this.clock.advanceTo(alarm.fireAt);
+    while (alarm && this.scheduler.getAlarmTime(alarm) <= endAt) {
+      this.clock.advanceTo(this.scheduler.getAlarmTime(alarm));
       await this.deliverAlarm(alarm);
       alarm = this.scheduler.findNextAlarm();
     }

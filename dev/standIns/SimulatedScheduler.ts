@@ -10,6 +10,7 @@ import type {
   SchedulerLabels,
   SystemSettingsPage,
 } from '../../src/services/reminders/ReminderScheduler';
+import type { Instant } from '../../src/types/time';
 import { Listeners } from './Listeners';
 
 const SYSTEM_CAP = 64;
@@ -45,11 +46,16 @@ export class SimulatedScheduler implements ReminderScheduler {
   labels: SchedulerLabels | null = null;
   liveCountdown: LiveCountdown | null = null;
   shouldRejectRequest: (request: ReminderRequest) => boolean = () => false;
+  shouldRejectCancel: (id: string) => boolean = () => false;
+  /** How long after its time a request that is scheduled now will fire. */
+  getDeliveryDelayMs: () => number = () => 0;
+  overCapRequestCount = 0;
   readonly requests = new Map<string, ReminderRequest>();
   readonly fired: ReminderRequest[] = [];
   readonly events = new Listeners<ReminderEvent>();
   readonly openedSettings = new Listeners<SystemSettingsPage>();
-  private readonly deadIds = new Set<string>();
+  /** When each live alarm fires. A listed request with no entry is dead. */
+  readonly alarmTimes = new Map<string, Instant>();
   private readonly clock: Clock;
 
   constructor(clock: Clock, os: 'ios' | 'android') {
@@ -69,23 +75,27 @@ export class SimulatedScheduler implements ReminderScheduler {
       throw new Error(`fireAt ${fireAt} of reminder "${id}" is in the past`);
     }
     if (!this.requests.has(id) && this.requests.size >= SYSTEM_CAP) {
+      this.overCapRequestCount += 1;
       throw new Error(`Reminder "${id}" exceeds the cap of ${SYSTEM_CAP}`);
     }
     if (this.shouldRejectRequest(request)) {
       throw new Error(`Injected failure for reminder "${id}"`);
     }
     this.requests.set(id, request);
-    this.deadIds.delete(id);
+    this.alarmTimes.set(id, fireAt + this.getDeliveryDelayMs());
   }
 
   async cancel(id: string) {
+    if (this.shouldRejectCancel(id)) {
+      throw new Error(`Injected failure for cancelling reminder "${id}"`);
+    }
     this.requests.delete(id);
-    this.deadIds.delete(id);
+    this.alarmTimes.delete(id);
   }
 
   async cancelAll() {
     this.requests.clear();
-    this.deadIds.clear();
+    this.alarmTimes.clear();
     this.liveCountdown = null;
   }
 
@@ -120,28 +130,35 @@ export class SimulatedScheduler implements ReminderScheduler {
 
   /** Keeps every reminder listed but stops it firing, as a force-stop does on Android. */
   dropAlarms(): void {
-    this.requests.forEach(({ id }) => this.deadIds.add(id));
+    this.alarmTimes.clear();
   }
 
   /** Re-arms every listed reminder, as a reboot does on Android. */
   restoreAlarms(): void {
-    this.deadIds.clear();
+    this.requests.forEach(({ id, fireAt }) => this.alarmTimes.set(id, fireAt));
+  }
+
+  /** Infinite for a dead alarm. */
+  getAlarmTime(request: ReminderRequest): Instant {
+    return this.alarmTimes.get(request.id) ?? Infinity;
   }
 
   findNextAlarm(): ReminderRequest | undefined {
-    let next: ReminderRequest | undefined;
-    for (const request of this.requests.values()) {
-      const isEarlier = !next || request.fireAt < next.fireAt;
-      if (isEarlier && !this.deadIds.has(request.id)) {
-        next = request;
+    let nextId = '';
+    let nextTime = Infinity;
+    this.alarmTimes.forEach((alarmTime, id) => {
+      if (alarmTime < nextTime) {
+        nextId = id;
+        nextTime = alarmTime;
       }
-    }
-    return next;
+    });
+    return this.requests.get(nextId);
   }
 
   /** Consumes an alarm and returns whether its notification was shown. */
   fireAlarm(request: ReminderRequest): boolean {
     this.requests.delete(request.id);
+    this.alarmTimes.delete(request.id);
     if (this.permissionStatus !== 'granted') {
       return false;
     }

@@ -3,6 +3,7 @@ import type { KeyValueStore } from '../services/storage/KeyValueStore';
 import type { DeviceData } from '../types/deviceData';
 import type { SpecialSession } from '../types/special';
 import type { LaunchData, UserData } from '../types/userData';
+import { DEFAULT_DEVICE_DATA } from './deviceSchemas';
 import { createRepositories } from './repositories';
 import { StorageClient } from './storageClient';
 import { getDeviceKey } from './storageKeys';
@@ -35,6 +36,8 @@ export const createDatabase = (store: KeyValueStore) => {
     repositories;
   const { countdowns, memoryItems, specialPlans, tasks } =
     repositories.collections;
+  /** The device values as storage holds them. */
+  let storedDeviceData: Partial<DeviceData> = {};
 
   /** Rejects on a failed read, which callers must not treat as an empty store. */
   const open = async () => {
@@ -54,6 +57,7 @@ export const createDatabase = (store: KeyValueStore) => {
       flags: await getDeviceRepository('flags').read(keys),
       sunTimes: await getDeviceRepository('sunTimes').read(keys),
     };
+    storedDeviceData = { ...deviceData };
     return { launchData, deviceData };
   };
 
@@ -69,10 +73,7 @@ export const createDatabase = (store: KeyValueStore) => {
   /** A finished session enters the history and leaves the active slot in one transaction. */
   const saveSession = (session: SpecialSession) =>
     session.phase === 'finished'
-      ? client.write([
-          finishedSessions.toEntry(session),
-          activeSession.toEntry(null),
-        ])
+      ? finishedSessions.save(session, [activeSession.toEntry(null)])
       : activeSession.save(session);
 
   /** Replaces all user data or none of it. Call `cleanUp` to delete the old data. */
@@ -89,15 +90,27 @@ export const createDatabase = (store: KeyValueStore) => {
       ),
     ]);
 
+  const saveDeviceValue = async <Name extends keyof DeviceData>(
+    name: Name,
+    value: DeviceData[Name],
+  ) => {
+    if (value !== storedDeviceData[name]) {
+      await getDeviceRepository(name).save(value);
+      storedDeviceData[name] = value;
+    }
+  };
+
   const wipeDeviceData = async () => {
     await client.remove(WIPED_DEVICE_VALUES.map(getDeviceKey));
+    const { entitlement } = storedDeviceData;
+    storedDeviceData = { ...DEFAULT_DEVICE_DATA, entitlement };
     await client.clearQuarantine(await client.listKeys());
   };
 
   return {
     collections: repositories.collections,
     settings,
-    getDeviceRepository,
+    saveDeviceValue,
     getDamagedCount: () => client.getDamagedCount(),
     open,
     cleanUp,

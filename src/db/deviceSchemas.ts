@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 import { CountSchema, IsoDateSchema } from '../domain/schemas/fieldSchemas';
+import { createTimeZone } from '../domain/time/timeZone';
 import { type DeviceData, DIAGNOSTIC_CODES } from '../types/deviceData';
 
 export const DEFAULT_DEVICE_DATA: DeviceData = {
   deliveryLog: {
     coveredUntil: null,
+    idsPastCoverage: [],
+    zoneId: null,
     failed: [],
     missed: [],
     dismissedUntil: 0,
@@ -16,8 +19,22 @@ export const DEFAULT_DEVICE_DATA: DeviceData = {
 };
 
 const ReminderSummariesSchema = v.array(
-  v.object({ title: v.string(), fireAt: v.number() }),
+  v.object({
+    id: v.optional(v.string(), ''),
+    title: v.string(),
+    fireAt: v.number(),
+  }),
 );
+
+const isKnownZoneId = (id: string): boolean => {
+  try {
+    return createTimeZone(id).id === id;
+  } catch {
+    return false;
+  }
+};
+
+const ZoneIdSchema = v.pipe(v.string(), v.check(isKnownZoneId));
 
 const SUN_CACHE_FIELDS = {
   date: IsoDateSchema,
@@ -30,6 +47,8 @@ export const DEVICE_SCHEMAS: {
 } = {
   deliveryLog: v.object({
     coveredUntil: v.nullable(v.number()),
+    idsPastCoverage: v.optional(v.array(v.string()), []),
+    zoneId: v.optional(v.nullable(ZoneIdSchema), null),
     failed: ReminderSummariesSchema,
     missed: ReminderSummariesSchema,
     dismissedUntil: v.number(),

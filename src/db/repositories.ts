@@ -17,7 +17,8 @@ import { getDeviceKey } from './storageKeys';
 
 type RecordRepository<Item> = {
   readAll: (storedKeys: string[]) => Promise<Item[]>;
-  save: (record: Item) => Promise<void>;
+  /** Writes `record` and `otherEntries` in one transaction. */
+  save: (record: Item, otherEntries?: StorageEntry[]) => Promise<void>;
   remove: (id: string) => Promise<void>;
   toEntry: (record: Item, keyPrefix?: string) => StorageEntry;
 };
@@ -45,7 +46,10 @@ const createRecordRepository = <Item extends { id: string }>(
         (record, key) => key === collectionPrefix + record.id,
       );
     },
-    save: record => client.write([[getKey(record.id), record]]),
+    save: async (record, otherEntries = []) => {
+      v.assert(schema, record);
+      await client.write([[getKey(record.id), record], ...otherEntries]);
+    },
     remove: id => client.remove([getKey(id)]),
     toEntry: (record, keyPrefix) => [getKey(record.id, keyPrefix), record],
   };
@@ -68,11 +72,15 @@ const createValueRepository = <Value>(
       const [value = defaultValue] = await client.read(keys, schema);
       return value;
     },
-    save: value => client.write([toEntry(value)]),
+    save: async value => {
+      v.assert(schema, value);
+      await client.write([toEntry(value)]);
+    },
     toEntry,
   };
 };
 
+/** Every `save` rejects a value that the next launch would set aside as damaged. */
 export const createRepositories = (client: StorageClient) => {
   const sessionSchema = createSessionSchema(EpochMsSchema);
   const createCollection = <Name extends CollectionName>(

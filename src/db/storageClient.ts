@@ -39,6 +39,7 @@ export class StorageClient {
       );
     }
     this.generation = findCurrentGeneration(keys);
+    this.damagedValues.clear();
     this.quarantinedCount = keys.filter(key =>
       key.startsWith(QUARANTINE_PREFIX),
     ).length;
@@ -106,10 +107,19 @@ export class StorageClient {
     await this.removeObsoleteKeys(await this.listKeys());
     const generation = this.generation + 1;
     const entries = createEntries(getGenerationPrefix(generation));
-    for (const batch of splitIntoChunks(entries, BATCH_SIZE)) {
-      await this.write(batch);
+    try {
+      for (const batch of splitIntoChunks(entries, BATCH_SIZE)) {
+        await this.write(batch);
+      }
+      await this.write([[getCommitKey(generation), true]]);
+    } catch (error) {
+      // The partial generation would keep full storage from taking any write.
+      await this.remove([
+        getCommitKey(generation),
+        ...entries.map(([key]) => key),
+      ]);
+      throw error;
     }
-    await this.write([[getCommitKey(generation), true]]);
     this.generation = generation;
   }
 

@@ -1,5 +1,6 @@
 import { encodeActionTarget } from '../domain/reminders/actionTarget';
 import { getReminderId } from '../domain/reminders/reminderId';
+import { isReviewReminder } from '../domain/reminders/reminderOrder';
 import { isQuietMinute } from '../domain/settings/quietHours';
 import { advanceSession, isRunning } from '../domain/special/session';
 import { getMinimumGapMs } from '../domain/tasks/occurrences';
@@ -16,7 +17,7 @@ import type {
 import type { PlannedReminder } from '../types/reminder';
 import type { Settings } from '../types/settings';
 import type { SpecialSession } from '../types/special';
-import type { TimeContext } from '../types/time';
+import type { TimeContext, TimeZone } from '../types/time';
 import { describeReminder } from './reminderText';
 
 /** Doze can defer ordinary exact alarms that are closer together than this. */
@@ -27,10 +28,18 @@ const RUN_LINK = 'tools/special/run';
 export const getDefaultAlertStyle = (settings: Settings): AlertStyle =>
   settings.soundOn ? 'sound' : 'vibrate';
 
-const isReviewOnly = (reminder: PlannedReminder): boolean =>
-  reminder.kind === 'digest'
-    ? reminder.reminders.every(isReviewOnly)
-    : reminder.kind === 'review' || reminder.kind === 'extraReview';
+/** A digest sounds like the reminder whose time it takes. */
+const getAlertStyle = (
+  reminder: PlannedReminder,
+  settings: Settings,
+  zone: TimeZone,
+): AlertStyle => {
+  const first = reminder.kind === 'digest' ? reminder.reminders[0] : reminder;
+  return isReviewReminder(first) &&
+    isQuietMinute(getLocalMinute(first.fireAt, zone), settings)
+    ? 'quiet'
+    : getDefaultAlertStyle(settings);
+};
 
 const needsAlarmClock = (reminder: PlannedReminder): boolean =>
   reminder.kind === 'phase' ||
@@ -46,7 +55,7 @@ const getLink = (reminder: PlannedReminder): string => {
     case 'extraReview':
       return reminder.items.length === 1
         ? `review?id=${encodeURIComponent(reminder.items[0].id)}`
-        : 'review';
+        : 'review/due';
     case 'overdueReviews':
       return 'review';
     case 'phase':
@@ -86,19 +95,30 @@ export const createReminderRequest = (
     reminder.kind === 'digest' && reminder.reminders.length === 1
       ? reminder.reminders[0]
       : reminder;
-  const isQuiet =
-    isReviewOnly(subject) &&
-    isQuietMinute(getLocalMinute(subject.fireAt, localizer.zone), settings);
   return {
     id: getReminderId(reminder),
     fireAt: reminder.fireAt,
     ...describeReminder(subject, localizer),
-    alertStyle: isQuiet ? 'quiet' : getDefaultAlertStyle(settings),
+    alertStyle: getAlertStyle(reminder, settings, localizer.zone),
     needsAlarmClock: needsAlarmClock(subject),
     link: getLink(subject),
     ...getActions(subject),
   };
 };
+
+/** Takes the time and alert style of the first reminder that is not scheduled. */
+export const createCoverageNotice = (
+  { fireAt, alertStyle }: ReminderRequest,
+  settings: Settings,
+  localizer: Localizer,
+): ReminderRequest => ({
+  ...createReminderRequest(
+    { kind: 'coverageEnd', fireAt },
+    settings,
+    localizer,
+  ),
+  alertStyle,
+});
 
 export const createLiveCountdown = (
   activeSession: SpecialSession | null,

@@ -1,4 +1,4 @@
-import { isOneOffReminder } from '../domain/reminders/digests';
+import { getReminderRank } from '../domain/reminders/reminderOrder';
 import { STAGE_COUNT } from '../domain/review/curve';
 import type { Localizer } from '../i18n/localizer';
 import type { MemoryItem } from '../types/memoryItem';
@@ -71,34 +71,39 @@ const describePhase = (
   }),
 });
 
-const listDigestEntries = (reminder: SourceReminder, localizer: Localizer) => {
-  const titles =
-    reminder.kind === 'review'
-      ? reminder.items.map(item => item.title)
-      : [describeReminder(reminder, localizer).title];
-  return titles.map(title => ({
-    title,
-    fireAt: reminder.fireAt,
-    rank: isOneOffReminder(reminder) ? 0 : reminder.kind === 'review' ? 2 : 1,
-  }));
+const listTitles = (
+  reminder: SourceReminder,
+  localizer: Localizer,
+): string[] => {
+  switch (reminder.kind) {
+    case 'task':
+      return [reminder.task.title];
+    case 'review':
+      return reminder.items.map(item => item.title);
+    default:
+      return [describeReminder(reminder, localizer).title];
+  }
 };
 
-/** When not every name fits, one-offs are named first and reviews last. */
+/** One-offs are named first and reviews last, because a lock screen shows only a few lines. */
 const describeDigest = (
   { reminders }: DigestReminder,
   localizer: Localizer,
 ): ReminderText => {
   const { t, formatTime } = localizer;
   const [first, ...others] = reminders.flatMap(reminder =>
-    listDigestEntries(reminder, localizer),
+    listTitles(reminder, localizer).map(title => ({
+      title,
+      fireAt: reminder.fireAt,
+      rank: getReminderRank(reminder),
+    })),
   );
   if (others.length === 0) {
     return describeReminder(reminders[0], localizer);
   }
   const names = others
-    .sort((left, right) => left.rank - right.rank)
+    .sort((left, right) => left.rank - right.rank || left.fireAt - right.fireAt)
     .slice(0, MAX_NAME_COUNT)
-    .sort((left, right) => left.fireAt - right.fireAt)
     .map(({ title, fireAt }) => `${formatTime(fireAt)} ${title}`);
   return {
     title: first.title,
@@ -134,6 +139,15 @@ export const describeReminder = (
           reminder.isLast
             ? 'notifications.overdueLastBody'
             : 'notifications.overdueBody',
+        ),
+      };
+    case 'missed':
+      return {
+        title: t('notifications.missed', { count: reminder.titles.length }),
+        body: joinNames(
+          reminder.titles.slice(0, MAX_NAME_COUNT),
+          reminder.titles.length,
+          localizer,
         ),
       };
     case 'countdown':

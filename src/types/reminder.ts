@@ -61,6 +61,13 @@ export type TransientReminder = {
   fireAt: Instant;
 };
 
+/** Names the reminders that a refill in the background found to be missed. */
+export type MissedNotice = {
+  kind: 'missed';
+  fireAt: Instant;
+  titles: string[];
+};
+
 /** A reminder that follows directly from a record or a setting. */
 export type SourceReminder =
   | TaskReminder
@@ -70,7 +77,8 @@ export type SourceReminder =
   | PhaseReminder
   | CountdownReminder
   | HolidayReminder
-  | TransientReminder;
+  | TransientReminder
+  | MissedNotice;
 
 /** One notification that names a day's unscheduled reminders. */
 export type DigestReminder = {
@@ -85,12 +93,16 @@ export type PlannedReminder =
 /** Returns the first reminder of a series that fires strictly after `after`. */
 export type ReminderSource = (after: Instant) => SourceReminder | null;
 
-export type ReminderSummary = { title: string; fireAt: Instant };
+export type ReminderSummary = { id: string; title: string; fireAt: Instant };
 
 /** What a later launch needs in order to tell which reminders did not arrive. */
 export type DeliveryLog = {
   /** The time of the first reminder that did not fit under the system's cap. */
   coveredUntil: Instant | null;
+  /** The reminders at or after `coveredUntil` that are scheduled nevertheless. */
+  idsPastCoverage: string[];
+  /** The zone that the pending reminders were planned in. Null when there are none. */
+  zoneId: string | null;
   /** Reminders that the system refused to schedule. */
   failed: ReminderSummary[];
   missed: ReminderSummary[];

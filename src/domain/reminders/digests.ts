@@ -4,14 +4,11 @@ import { groupBy } from '../../utils/collections';
 import { getMinimumGapMs } from '../tasks/occurrences';
 import { HOUR_MS } from '../time/units';
 import { getLocalDay } from '../time/wallTime';
-import { compareReminders } from './reminderId';
+import { compareReminders, isOneOffReminder } from './reminderOrder';
 
 export const DIGEST_COUNT = 3;
 
 const MIN_DIGEST_GAP_MS = 8 * HOUR_MS;
-
-export const isOneOffReminder = (reminder: SourceReminder): boolean =>
-  reminder.kind === 'task' && reminder.task.mode === 'once';
 
 const belongsInDigest = (reminder: SourceReminder): boolean => {
   switch (reminder.kind) {
@@ -21,6 +18,7 @@ const belongsInDigest = (reminder: SourceReminder): boolean => {
         getMinimumGapMs(reminder.task) >= MIN_DIGEST_GAP_MS
       );
     case 'actionFailed':
+    case 'missed':
     case 'overdueReviews':
     case 'phase':
     case 'test':

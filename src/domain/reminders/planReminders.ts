@@ -10,7 +10,7 @@ import { listTaskSources } from '../tasks/taskReminders';
 import { listCountdownSources, listHolidaySources } from './dateSources';
 import { DIGEST_COUNT, planDigests } from './digests';
 import { listPhaseSources } from './phaseSources';
-import { compareReminders } from './reminderId';
+import { compareReminders } from './reminderOrder';
 import { listReviewSources } from './reviewSources';
 
 /** The most pending notifications that the system keeps. */
@@ -22,8 +22,8 @@ const RESERVED_SLOT_COUNT = 1 + DIGEST_COUNT;
 export type ReminderPlan = {
   /** Nearest first. */
   reminders: PlannedReminder[];
-  /** The time of the first omitted reminder, or null when every reminder fits. */
-  coveredUntil: Instant | null;
+  /** Null when every reminder fits. */
+  firstOmitted: SourceReminder | null;
 };
 
 type Cursor = { source: ReminderSource; reminder: SourceReminder };
@@ -46,8 +46,8 @@ export const listReminderSources = (
 };
 
 /**
- * Picks the nearest reminders for `slotCount` slots. When any is omitted, the
- * reserved slots say so and name the omitted ones that matter most.
+ * Picks the nearest reminders for `slotCount` slots. When any is omitted, it
+ * adds digests of those that matter most and leaves one slot for the notice.
  */
 export const planReminders = (
   sources: ReminderSource[],
@@ -65,23 +65,21 @@ export const planReminders = (
   };
   sources.forEach(source => enqueueNext(source, now));
 
-  const reminders: PlannedReminder[] = [];
-  while (reminders.length < slotCount - RESERVED_SLOT_COUNT) {
+  const nearest: PlannedReminder[] = [];
+  while (nearest.length < slotCount - RESERVED_SLOT_COUNT) {
     const cursor = queue.pop();
     if (!cursor) {
       break;
     }
-    reminders.push(cursor.reminder);
+    nearest.push(cursor.reminder);
     enqueueNext(cursor.source, cursor.reminder.fireAt);
   }
 
-  const coveredUntil = queue.peek()?.reminder.fireAt ?? null;
-  if (coveredUntil !== null) {
-    const omitted = queue.data.map(cursor => cursor.reminder);
-    reminders.push(
-      { kind: 'coverageEnd', fireAt: coveredUntil },
-      ...planDigests(omitted, zone),
-    );
-  }
-  return { reminders: reminders.slice(0, slotCount), coveredUntil };
+  const omitted = queue.data.map(cursor => cursor.reminder);
+  return {
+    reminders: nearest
+      .concat(planDigests(omitted, zone))
+      .slice(0, Math.max(0, slotCount - 1)),
+    firstOmitted: queue.peek()?.reminder ?? null,
+  };
 };

@@ -5,14 +5,12 @@ import type { Settings } from '../../types/settings';
 import type { MinuteOfDay, TimeContext, TimeZone } from '../../types/time';
 import type { LaunchData } from '../../types/userData';
 import { groupBy } from '../../utils/collections';
-import { findNextCountdownDay } from '../countdown/countdownDate';
 import { type ActiveMemoryItem, isActiveItem } from '../review/curve';
-import { EXTRA_REVIEW_MINUTE } from '../review/extraReview';
+import { findNextExtraReview } from '../review/extraReview';
 import { isQuietMinute } from '../settings/quietHours';
 import { findNextTimeOfDay } from '../time/dailyWindow';
 import { MINUTE_MS } from '../time/units';
 import { getLocalDay } from '../time/wallTime';
-import { findNextNotice } from './dateSources';
 import { createSingleSource } from './singleSource';
 
 const OVERDUE_NOTICE_MINUTE: MinuteOfDay = 8 * 60;
@@ -20,19 +18,17 @@ const OVERDUE_NOTICE_MINUTE: MinuteOfDay = 8 * 60;
 /** Morning notices are scheduled this many days ahead, so they cannot fill every slot. */
 const OVERDUE_NOTICE_DAY_COUNT = 7;
 
+const compareDueTimes = (first: ActiveMemoryItem, second: ActiveMemoryItem) =>
+  first.nextDueAt - second.nextDueAt || (first.id < second.id ? -1 : 1);
+
 /** A group fires at its latest due time, so every item is due when it arrives. */
 const listDueSources = (items: ActiveMemoryItem[]): ReminderSource[] => {
   const groups = groupBy(items, item => Math.floor(item.nextDueAt / MINUTE_MS));
-  return Array.from(groups.values(), group =>
-    createSingleSource({
-      kind: 'review',
-      fireAt: group.reduce(
-        (latest, item) => Math.max(latest, item.nextDueAt),
-        -Infinity,
-      ),
-      items: group,
-    }),
-  );
+  return Array.from(groups.values(), group => {
+    group.sort(compareDueTimes);
+    const fireAt = group[group.length - 1].nextDueAt;
+    return createSingleSource({ kind: 'review', fireAt, items: group });
+  });
 };
 
 const createOverdueSource = (
@@ -66,13 +62,14 @@ const createOverdueSource = (
 const createExtraReviewSource =
   (countdown: Countdown, items: MemoryItem[], zone: TimeZone): ReminderSource =>
   after => {
-    const notice = findNextNotice(
-      fromDay => findNextCountdownDay(countdown, fromDay),
-      { daysBefore: 1, minute: EXTRA_REVIEW_MINUTE, zone },
-      after,
-    );
+    const review = findNextExtraReview(countdown, items, after, zone);
     return (
-      notice && { kind: 'extraReview', fireAt: notice.fireAt, countdown, items }
+      review && {
+        kind: 'extraReview',
+        fireAt: review.dueAt,
+        countdown,
+        items: review.items,
+      }
     );
   };
 

@@ -32,6 +32,8 @@ export const notifications = defineCatalog({
       title: 'Open the app to keep reminders coming',
       body: 'Some reminders from now on are not scheduled yet.',
     },
+    missed_one: '{{count}} reminder did not arrive on time',
+    missed_other: '{{count}} reminders did not arrive on time',
     makeUpDay: {
       title: 'Tomorrow is a make-up workday',
       body: 'It is a weekend day marked 班. Check your alarm.',
@@ -96,6 +98,7 @@ export const notifications = defineCatalog({
       title: '请打开应用，以继续接收提醒',
       body: '此后的部分提醒还没有排入系统。',
     },
+    missed_other: '有 {{count}} 项提醒未能按时送达',
     makeUpDay: {
       title: '明天调休上班',
       body: '明天是周末补班日，记得定好闹钟。',

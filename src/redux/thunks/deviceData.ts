@@ -13,6 +13,24 @@ import {
 import { selectSettings } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
 
+/** Writes the current value of `name` unless storage already holds it. It never rejects. */
+export const storeDeviceValue =
+  (name: keyof DeviceData): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { database, storageQueue }) => {
+    if (selectLoadStatus(getState()) !== 'ready') {
+      return;
+    }
+    try {
+      await storageQueue.run(() =>
+        database.saveDeviceValue(name, getState().device[name]),
+      );
+    } catch {
+      if (name !== 'diagnostics') {
+        dispatch(logDiagnostic('storageWriteFailed'));
+      }
+    }
+  };
+
 /**
  * Applies a device value at once and then stores it. It never rejects: the
  * value stays in force for this process even when storage is full.
@@ -22,20 +40,9 @@ export const saveDeviceValue =
     name: Name,
     value: DeviceData[Name],
   ): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { database, storageQueue }) => {
+  dispatch => {
     dispatch(deviceDataChanged({ [name]: value }));
-    if (selectLoadStatus(getState()) !== 'ready') {
-      return;
-    }
-    try {
-      await storageQueue.run(() =>
-        database.getDeviceRepository(name).save(getState().device[name]),
-      );
-    } catch {
-      if (name !== 'diagnostics') {
-        dispatch(logDiagnostic('storageWriteFailed'));
-      }
-    }
+    return dispatch(storeDeviceValue(name));
   };
 
 export const updateDeviceFlags =

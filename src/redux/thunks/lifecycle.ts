@@ -2,6 +2,7 @@ import { advanceSession } from '../../domain/special/session';
 import { appStateChanged } from '../slices/appSlice';
 import { readClock } from '../slices/clockSlice';
 import type { AppThunk } from '../types';
+import { storeDeviceValue } from './deviceData';
 import { refreshEntitlement } from './entitlement';
 import { loadData } from './loadData';
 import { refillReminders } from './refill';
@@ -23,6 +24,7 @@ export const syncWithClock = (): AppThunk<Promise<void>> => async dispatch => {
   const advanced = await dispatch(updateSession(advanceSession));
   // A saved change has already queued its own refill.
   await dispatch(advanced.ok ? waitUntilIdle() : refillReminders());
+  await dispatch(storeDeviceValue('deliveryLog'));
 };
 
 /** Runs at launch and on every move between foreground and background. */

@@ -1,8 +1,6 @@
 import {
-  listLateReminders,
-  listUncoveredReminders,
-  listUndeliveredReminders,
-  mergeMissedReminders,
+  listKeptIds,
+  type PendingSnapshot,
 } from '../../domain/reminders/lateReminders';
 import {
   listReminderSources,
@@ -10,100 +8,44 @@ import {
   SYSTEM_SLOT_COUNT,
 } from '../../domain/reminders/planReminders';
 import { createSingleSource } from '../../domain/reminders/singleSource';
+import { SECOND_MS } from '../../domain/time/units';
 import {
+  createCoverageNotice,
   createLiveCountdown,
-  createReminderRequest,
-  createSchedulerLabels,
   getDefaultAlertStyle,
 } from '../../notifications/reminderRequest';
-import type { PendingReminder } from '../../services/reminders/ReminderScheduler';
-import type {
-  DeliveryLog,
-  PlannedReminder,
-  ReminderSource,
-  ReminderSummary,
-} from '../../types/reminder';
-import { isSameJson } from '../../utils/isSameJson';
+import type { ReminderRequest } from '../../services/reminders/ReminderScheduler';
+import type { ReminderSource } from '../../types/reminder';
+import type { SerialQueue } from '../../utils/serialQueue';
 import { selectLaunchData } from '../selectors/launchData';
 import { selectLocalizer } from '../selectors/localizer';
-import { selectIsForeground, selectLoadStatus } from '../slices/appSlice';
-import { readClock, selectNow, selectTime } from '../slices/clockSlice';
 import {
-  deviceDataChanged,
-  selectDeliveryLog,
-  selectDeviceFlags,
-} from '../slices/deviceSlice';
+  selectRequestBuilder,
+  selectSchedulerLabels,
+} from '../selectors/reminders';
+import { selectIsForeground, selectLoadStatus } from '../slices/appSlice';
+import { selectTime, selectZone } from '../slices/clockSlice';
+import { selectDeviceFlags } from '../slices/deviceSlice';
 import { reminderStateChanged } from '../slices/remindersSlice';
 import { selectActiveSession } from '../slices/sessionsSlice';
-import type { AppThunk, RootState } from '../types';
-import {
-  logDiagnostic,
-  saveDeviceValue,
-  updateDeviceFlags,
-} from './deviceData';
+import type { AppThunk } from '../types';
+import { logMissedReminders, updateDeliveryLog } from './deliveryLog';
+import { logDiagnostic, updateDeviceFlags } from './deviceData';
 
-const listSources = (state: RootState): ReminderSource[] => {
-  const sources = listReminderSources(
-    selectLaunchData(state),
-    selectTime(state),
-  );
-  const { transientReminder } = state.reminders;
-  return transientReminder
-    ? [...sources, createSingleSource(transientReminder)]
-    : sources;
-};
+/** How far ahead a notification that is meant for now is scheduled. */
+export const IMMEDIATE_DELAY_MS = 5 * SECOND_MS;
 
-const toRequest = (reminder: PlannedReminder, state: RootState) =>
-  createReminderRequest(reminder, state.settings, selectLocalizer(state));
-
-/** Reminders that fell due without an alarm: dropped, refused or over the cap. */
-const listNewlyMissed = (
-  state: RootState,
-  listed: PendingReminder[],
-  sources: ReminderSource[],
-): ReminderSummary[] => {
-  const now = selectNow(state);
-  const { coveredUntil, failed } = selectDeliveryLog(state);
-  return [
-    ...listUndeliveredReminders(listed, now, selectIsForeground(state)),
-    ...failed.filter(({ fireAt }) => fireAt <= now),
-    ...listUncoveredReminders(sources, coveredUntil, now).map(reminder =>
-      toRequest(reminder, state),
-    ),
-  ];
-};
-
-/**
- * `coveredUntil` moves with most edits, so in the foreground only a loss is
- * stored at once. The refill on entering the background stores the rest.
- */
-const updateDeliveryLog =
-  (
-    { coveredUntil, failed }: Pick<DeliveryLog, 'coveredUntil' | 'failed'>,
-    newlyMissed: ReminderSummary[],
-  ): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const previous = selectDeliveryLog(getState());
-    const missed = mergeMissedReminders(previous, newlyMissed);
-    const hasLossChanged = !isSameJson(
-      [failed, missed],
-      [previous.failed, previous.missed],
-    );
-    if (hasLossChanged || !selectIsForeground(getState())) {
-      const deliveryLog = { ...previous, coveredUntil, failed, missed };
-      await dispatch(saveDeviceValue('deliveryLog', deliveryLog));
-    } else if (coveredUntil !== previous.coveredUntil) {
-      dispatch(
-        deviceDataChanged({ deliveryLog: { ...previous, coveredUntil } }),
-      );
-    }
-  };
-
+/** A switch that cannot be read keeps its last known state and does not stop the refill. */
 const readSystemState =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { services: { scheduler }, reminderWriter }) => {
-    const permission = await scheduler.permission();
-    const deliverySettings = await scheduler.getDeliverySettings();
+    let { permission, deliverySettings } = getState().reminders;
+    try {
+      permission = await scheduler.permission();
+      deliverySettings = await scheduler.getDeliverySettings();
+    } catch {
+      dispatch(logDiagnostic('systemCallFailed'));
+    }
     dispatch(reminderStateChanged({ permission, deliverySettings }));
     // Losing a permission that was once granted is a refusal, not a first run.
     if (
@@ -112,64 +54,109 @@ const readSystemState =
     ) {
       await dispatch(updateDeviceFlags({ notificationAsked: true }));
     }
-    const { zone } = dispatch(readClock());
-    await reminderWriter.prepare(
-      createSchedulerLabels(selectLocalizer(getState())),
-      [permission, deliverySettings.exactAlarmsAllowed, zone.id],
+    await reminderWriter.prepare(selectSchedulerLabels(getState()), [
+      permission,
+      deliverySettings?.exactAlarmsAllowed,
+      selectZone(getState()).id,
+    ]);
+  };
+
+/** Plans and schedules the reminders of `sources`, and resolves to their requests. */
+const writeReminders =
+  (
+    snapshot: PendingSnapshot,
+    sources: ReminderSource[],
+  ): AppThunk<Promise<ReminderRequest[]>> =>
+  async (dispatch, getState, { reminderWriter }) => {
+    const state = getState();
+    const zone = selectZone(state);
+    const buildRequest = selectRequestBuilder(state);
+    const keptIds = listKeptIds(snapshot, sources);
+    const { reminders, firstOmitted } = planReminders(
+      sources,
+      { now: snapshot.now, zone },
+      SYSTEM_SLOT_COUNT - keptIds.length,
     );
+    const requests = reminders.map(buildRequest);
+    const refused = await reminderWriter.replace({
+      listed: snapshot.listed,
+      keptIds,
+      requests,
+      createNotice: firstRefused => {
+        const first =
+          firstOmitted &&
+          firstOmitted.fireAt < (firstRefused?.fireAt ?? Infinity)
+            ? buildRequest(firstOmitted)
+            : firstRefused;
+        return first
+          ? createCoverageNotice(first, state.settings, selectLocalizer(state))
+          : null;
+      },
+    });
+    const coveredUntil = firstOmitted?.fireAt ?? null;
+    await dispatch(
+      updateDeliveryLog({
+        coveredUntil,
+        idsPastCoverage: requests
+          .filter(({ fireAt }) => fireAt >= (coveredUntil ?? Infinity))
+          .map(({ id }) => id),
+        zoneId: requests.length > 0 ? zone.id : null,
+        failed: refused.map(({ id, title, fireAt }) => ({ id, title, fireAt })),
+      }),
+    );
+    return requests;
+  };
+
+const updateLiveCountdown =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { reminderWriter }) => {
+    const state = getState();
+    const countdown = createLiveCountdown(
+      selectActiveSession(state),
+      selectTime(state),
+      selectLocalizer(state),
+    );
+    return reminderWriter
+      .setLiveCountdown(countdown)
+      .catch(() => dispatch(logDiagnostic('systemCallFailed')));
   };
 
 const runRefill =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { services: { scheduler }, reminderWriter }) => {
+  async (dispatch, getState, { services, reminderWriter }) => {
     await dispatch(readSystemState());
-    const listed = await scheduler.pending();
-    const time = dispatch(readClock());
+    const listed = await services.scheduler.pending();
     const state = getState();
-    const sources = listSources(state);
+    // A stored clock reading would recompute every list on screen.
+    const now = services.clock.getNow();
+    const snapshot = { listed, now, isForeground: selectIsForeground(state) };
+    const { transientReminder, deliverySettings } = state.reminders;
+    const sources = listReminderSources(selectLaunchData(state), {
+      now,
+      zone: selectZone(state),
+    });
+    if (transientReminder) {
+      sources.push(createSingleSource(transientReminder));
+    }
 
-    const late = listLateReminders(listed, sources, time.now);
-    const plan = planReminders(sources, time, SYSTEM_SLOT_COUNT - late.length);
-    const requests = plan.reminders.map(reminder => toRequest(reminder, state));
-    const replaceableIds = listed
-      .filter(reminder => !late.includes(reminder))
-      .map(reminder => reminder.id);
-    const failedRequests = await reminderWriter.replace(
-      new Set(replaceableIds),
-      requests,
-    );
-    const failed = failedRequests.map(({ title, fireAt }) => ({
-      title,
-      fireAt,
-    }));
-    if (failed.length > 0) {
-      // The first refused reminder's slot announces the gap.
-      const { fireAt } = failed[0];
-      await reminderWriter.schedule(
-        toRequest({ kind: 'coverageEnd', fireAt }, state),
-      );
+    // Logged first, because the refill cancels the evidence.
+    const newlyMissed = await dispatch(logMissedReminders(snapshot, sources));
+    if (newlyMissed.length > 0 && !snapshot.isForeground) {
+      const titles = newlyMissed.map(({ title }) => title);
+      const fireAt = now + IMMEDIATE_DELAY_MS;
+      sources.push(createSingleSource({ kind: 'missed', fireAt, titles }));
+    }
+    const requests = await dispatch(writeReminders(snapshot, sources));
+    await dispatch(updateLiveCountdown());
+
+    if (reminderWriter.hasFailed) {
       dispatch(logDiagnostic('scheduleFailed'));
     }
-    await dispatch(
-      updateDeliveryLog(
-        { coveredUntil: plan.coveredUntil, failed },
-        listNewlyMissed(state, listed, sources),
-      ),
-    );
-    await reminderWriter.setLiveCountdown(
-      createLiveCountdown(
-        selectActiveSession(state),
-        time,
-        selectLocalizer(state),
-      ),
-    );
-
-    const blockedStyles =
-      state.reminders.deliverySettings?.blockedAlertStyles ?? [];
+    const blockedStyles = deliverySettings?.blockedAlertStyles ?? [];
     dispatch(
       reminderStateChanged({
         plannedCount: requests.length,
-        hasRefillFailed: false,
+        hasRefillFailed: reminderWriter.hasFailed,
         isChannelBlocked:
           blockedStyles.includes(getDefaultAlertStyle(state.settings)) ||
           requests.some(({ alertStyle }) => blockedStyles.includes(alertStyle)),
@@ -177,19 +164,31 @@ const runRefill =
     );
   };
 
-/** Makes the system's pending reminders match the records. It never rejects. */
+/** The refill that is queued but has not read the records yet, per store. */
+const waitingRefills = new WeakMap<SerialQueue, Promise<void>>();
+
+/**
+ * Makes the system's pending reminders match the records. Requests made while
+ * a refill is waiting share it. It never rejects.
+ */
 export const refillReminders =
   (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { refillQueue }) =>
-    refillQueue.run(async () => {
-      // Unread records must not look like an empty plan and cancel everything.
-      if (selectLoadStatus(getState()) !== 'ready') {
-        return;
-      }
-      try {
-        await dispatch(runRefill());
-      } catch {
-        dispatch(reminderStateChanged({ hasRefillFailed: true }));
-        dispatch(logDiagnostic('refillFailed'));
-      }
-    });
+  (dispatch, getState, { refillQueue }) => {
+    const refill =
+      waitingRefills.get(refillQueue) ??
+      refillQueue.run(async () => {
+        waitingRefills.delete(refillQueue);
+        // Unread records must not look like an empty plan and cancel everything.
+        if (selectLoadStatus(getState()) !== 'ready') {
+          return;
+        }
+        try {
+          await dispatch(runRefill());
+        } catch {
+          dispatch(reminderStateChanged({ hasRefillFailed: true }));
+          dispatch(logDiagnostic('refillFailed'));
+        }
+      });
+    waitingRefills.set(refillQueue, refill);
+    return refill;
+  };

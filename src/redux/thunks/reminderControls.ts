@@ -1,6 +1,11 @@
 import { SECOND_MS } from '../../domain/time/units';
 import type { SystemSettingsPage } from '../../services/reminders/ReminderScheduler';
 import type { TransientReminder } from '../../types/reminder';
+import {
+  selectRequestBuilder,
+  selectSchedulerLabels,
+} from '../selectors/reminders';
+import { selectLoadStatus } from '../slices/appSlice';
 import { readClock } from '../slices/clockSlice';
 import { selectDeliveryLog } from '../slices/deviceSlice';
 import { reminderStateChanged } from '../slices/remindersSlice';
@@ -10,17 +15,26 @@ import {
   saveDeviceValue,
   updateDeviceFlags,
 } from './deviceData';
-import { refillReminders } from './refill';
+import { IMMEDIATE_DELAY_MS, refillReminders } from './refill';
 
-export const TRANSIENT_REMINDER_DELAY_SEC = 5;
+export const TRANSIENT_REMINDER_DELAY_SEC = IMMEDIATE_DELAY_MS / SECOND_MS;
 
 export const sendTransientReminder =
   (kind: TransientReminder['kind']): AppThunk<Promise<void>> =>
-  dispatch => {
-    const { now } = dispatch(readClock());
-    const fireAt = now + TRANSIENT_REMINDER_DELAY_SEC * SECOND_MS;
-    dispatch(reminderStateChanged({ transientReminder: { kind, fireAt } }));
-    return dispatch(refillReminders());
+  (dispatch, getState, { refillQueue, reminderWriter }) => {
+    const fireAt = dispatch(readClock()).now + IMMEDIATE_DELAY_MS;
+    const transientReminder = { kind, fireAt };
+    dispatch(reminderStateChanged({ transientReminder }));
+    if (selectLoadStatus(getState()) === 'ready') {
+      return dispatch(refillReminders());
+    }
+    // No refill runs while the records are unreadable.
+    return refillQueue.run(async () => {
+      await reminderWriter.prepare(selectSchedulerLabels(getState()), null);
+      await reminderWriter.schedule(
+        selectRequestBuilder(getState())(transientReminder),
+      );
+    });
   };
 
 export const requestNotificationPermission =

@@ -9,6 +9,7 @@ import type {
 import { appStateChanged } from '../slices/appSlice';
 import type { AppThunk } from '../types';
 import type { SaveThunk } from './commitChange';
+import { withdrawMissedReminder } from './deliveryLog';
 import { syncWithClock, waitUntilIdle } from './lifecycle';
 import { loadData } from './loadData';
 import { sendTransientReminder } from './reminderControls';
@@ -36,9 +37,8 @@ export const handleReminderEvent =
     if (event.type === 'press') {
       dispatch(appStateChanged({ pendingLink: event.link }));
     }
-    if (!(await dispatch(loadData()))) {
-      return;
-    }
+    await dispatch(loadData());
+    await dispatch(withdrawMissedReminder(event.id));
     const target =
       event.type === 'action' && decodeActionTarget(event.actionTarget);
     if (target) {

@@ -1,4 +1,8 @@
+import { shallowEqual } from 'react-redux';
+import { SYSTEM_SLOT_COUNT } from '../../domain/reminders/planReminders';
+import { hasReminderKind } from '../../domain/reminders/reminderId';
 import { SECOND_MS } from '../../domain/time/units';
+import type { ReminderSummary } from '../../types/reminder';
 import type { Clock } from '../clock/Clock';
 import type {
   LiveCountdown,
@@ -10,17 +14,28 @@ import type {
 /** Replacing an alarm this close to its time could make it fire twice. */
 const REPLACEMENT_CUTOFF_MS = 3 * SECOND_MS;
 
-const retryOnce = (operation: () => Promise<void>): Promise<void> =>
-  operation().catch(operation);
+const MAX_ATTEMPT_COUNT = 3;
+
+type Replacement = {
+  listed: ReminderSummary[];
+  /** Listed reminders that stay as they are. */
+  keptIds: string[];
+  /** Nearest first. */
+  requests: ReminderRequest[];
+  /** The coverage notice, given the first request that the system refused. */
+  createNotice: (firstRefused?: ReminderRequest) => ReminderRequest | null;
+};
 
 /** Sends the scheduler only what differs from what this process last sent. */
 export class ReminderWriter {
+  /** True when a scheduler call has failed for good since `prepare` began. */
+  hasFailed = false;
   private readonly scheduler: ReminderScheduler;
   private readonly clock: Clock;
-  /** The JSON of each request that this process scheduled, by id. */
-  private sentRequests = new Map<string, string>();
+  private pendingIds = new Set<string>();
+  private readonly sentRequests = new Map<string, ReminderRequest>();
   private sentConditions: string | null = null;
-  private sentLiveCountdown: string | null = null;
+  private sentLiveCountdown: LiveCountdown | null | undefined;
 
   constructor(scheduler: ReminderScheduler, clock: Clock) {
     this.scheduler = scheduler;
@@ -34,64 +49,132 @@ export class ReminderWriter {
 
   /** Starts a refill. A change of `labels` or `systemState` rewrites every reminder. */
   async prepare(labels: SchedulerLabels, systemState: unknown): Promise<void> {
+    this.hasFailed = false;
     const conditions = JSON.stringify([labels, systemState]);
     if (conditions === this.sentConditions) {
       return;
     }
-    this.sentRequests.clear();
-    this.sentLiveCountdown = null;
-    await this.scheduler.configure(labels);
     this.sentConditions = conditions;
+    this.sentRequests.clear();
+    this.sentLiveCountdown = undefined;
+    if (!(await this.attemptCall(() => this.scheduler.configure(labels)))) {
+      this.invalidate();
+    }
   }
 
-  /** Resolves to false when the system refuses the request twice. */
-  async schedule(request: ReminderRequest): Promise<boolean> {
-    try {
-      await retryOnce(() => this.scheduler.schedule(request));
-      return true;
-    } catch {
-      return false;
-    }
+  /** Resolves to false when the system refuses every attempt. */
+  schedule(request: ReminderRequest): Promise<boolean> {
+    return this.attemptCall(() => this.scheduler.schedule(request));
   }
 
   /**
-   * Replaces the reminders in `listedIds` with `requests` and returns the
-   * requests that failed. Cancelling first keeps the total under the cap.
+   * Replaces the listed reminders and returns the requests that are left
+   * without an alarm. The previous coverage notice is cancelled last, so it
+   * still announces the gap if the system refuses everything else.
    */
-  async replace(
-    listedIds: Set<string>,
-    requests: ReminderRequest[],
-  ): Promise<ReminderRequest[]> {
-    const requestedIds = new Set(requests.map(request => request.id));
-    for (const id of listedIds) {
-      if (!requestedIds.has(id)) {
-        await retryOnce(() => this.scheduler.cancel(id));
-      }
+  async replace({
+    listed,
+    keptIds,
+    requests,
+    createNotice,
+  }: Replacement): Promise<ReminderRequest[]> {
+    this.trackListed(listed);
+    const currentIds = new Set(keptIds.concat(requests.map(({ id }) => id)));
+    const obsolete = listed.filter(({ id }) => !currentIds.has(id));
+    const previousNotice = obsolete.find(
+      ({ id, fireAt }) =>
+        fireAt > this.clock.getNow() && hasReminderKind(id, ['coverageEnd']),
+    );
+    for (const { id } of obsolete.filter(other => other !== previousNotice)) {
+      await this.cancel(id);
     }
 
-    const previousRequests = this.sentRequests;
-    this.sentRequests = new Map();
-    const failedRequests: ReminderRequest[] = [];
+    // One slot is the notice's, whether or not a previous notice holds it.
+    const maxPendingCount = SYSTEM_SLOT_COUNT - (previousNotice ? 0 : 1);
     for (const request of requests) {
-      const json = JSON.stringify(request);
-      const canKeepListed =
-        listedIds.has(request.id) &&
-        (previousRequests.get(request.id) === json ||
-          request.fireAt - this.clock.getNow() < REPLACEMENT_CUTOFF_MS);
-      if (canKeepListed || (await this.schedule(request))) {
-        this.sentRequests.set(request.id, json);
-      } else {
-        failedRequests.push(request);
+      if (!this.isUpToDate(request)) {
+        await this.write(request, maxPendingCount);
       }
     }
-    return failedRequests;
+    const refused = requests.filter(({ id }) => !this.pendingIds.has(id));
+    await this.replaceNotice(previousNotice?.id, createNotice(refused[0]));
+    return refused;
   }
 
   async setLiveCountdown(countdown: LiveCountdown | null): Promise<void> {
-    const json = JSON.stringify(countdown);
-    if (json !== this.sentLiveCountdown) {
+    if (!shallowEqual(countdown, this.sentLiveCountdown)) {
       await this.scheduler.setLiveCountdown(countdown);
-      this.sentLiveCountdown = json;
+      this.sentLiveCountdown = countdown;
     }
+  }
+
+  private async replaceNotice(
+    previousId: string | undefined,
+    notice: ReminderRequest | null,
+  ): Promise<void> {
+    const cancelPrevious = async () => {
+      if (previousId !== undefined && previousId !== notice?.id) {
+        await this.cancel(previousId);
+      }
+    };
+    if (!notice || this.pendingIds.size >= SYSTEM_SLOT_COUNT) {
+      await cancelPrevious();
+    }
+    if (notice && !this.isUpToDate(notice)) {
+      await this.write(notice, SYSTEM_SLOT_COUNT);
+    }
+    if (notice && this.pendingIds.has(notice.id)) {
+      await cancelPrevious();
+    }
+  }
+
+  private trackListed(listed: ReminderSummary[]): void {
+    this.pendingIds = new Set(listed.map(({ id }) => id));
+    for (const id of this.sentRequests.keys()) {
+      if (!this.pendingIds.has(id)) {
+        this.sentRequests.delete(id);
+      }
+    }
+  }
+
+  private isUpToDate(request: ReminderRequest): boolean {
+    return (
+      this.pendingIds.has(request.id) &&
+      (shallowEqual(request, this.sentRequests.get(request.id)) ||
+        request.fireAt - this.clock.getNow() < REPLACEMENT_CUTOFF_MS)
+    );
+  }
+
+  /** Over the cap iOS drops a reminder without an error, so that is never tried. */
+  private async write(request: ReminderRequest, maxPendingCount: number) {
+    const { id } = request;
+    if (!this.pendingIds.has(id) && this.pendingIds.size >= maxPendingCount) {
+      this.hasFailed = true;
+    } else if (await this.schedule(request)) {
+      this.pendingIds.add(id);
+      this.sentRequests.set(id, request);
+    }
+  }
+
+  private async cancel(id: string): Promise<void> {
+    if (
+      this.pendingIds.has(id) &&
+      (await this.attemptCall(() => this.scheduler.cancel(id)))
+    ) {
+      this.pendingIds.delete(id);
+    }
+  }
+
+  private async attemptCall(call: () => Promise<void>): Promise<boolean> {
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+      try {
+        await call();
+        return true;
+      } catch {
+        // Reported through `hasFailed` if no attempt succeeds.
+      }
+    }
+    this.hasFailed = true;
+    return false;
   }
 }

@@ -1,0 +1,106 @@
+import type {
+  DeliveryLog,
+  ReminderSource,
+  ReminderSummary,
+  SourceReminder,
+} from '../../types/reminder';
+import type { Instant, TimeContext } from '../../types/time';
+import { followsWallClock } from '../tasks/occurrences';
+import { createTimeZone } from '../time/timeZone';
+import { toInstant, toWallTime } from '../time/wallTime';
+import { LOG_LIMITS } from '../validation/limits';
+import { getReminderId, hasReminderKind } from './reminderId';
+
+/** False for the app's own notices, which nobody misses. */
+export const isReportable = ({ id }: ReminderSummary): boolean =>
+  !hasReminderKind(id, [
+    'actionFailed',
+    'coverageEnd',
+    'missed',
+    'overdueReviews',
+  ]);
+
+/** The first reminder of each source that fell due without a slot. */
+export const listUncoveredReminders = (
+  sources: ReminderSource[],
+  { coveredUntil, idsPastCoverage }: DeliveryLog,
+  now: Instant,
+): SourceReminder[] => {
+  if (coveredUntil === null || coveredUntil > now) {
+    return [];
+  }
+  return sources.flatMap(source => {
+    let reminder = source(coveredUntil - 1);
+    while (reminder && idsPastCoverage.includes(getReminderId(reminder))) {
+      reminder = source(reminder.fireAt);
+    }
+    return reminder && reminder.fireAt <= now ? reminder : [];
+  });
+};
+
+const followsZone = (reminder: SourceReminder): boolean => {
+  if (reminder.kind !== 'task') {
+    return 'countdown' in reminder || 'day' in reminder;
+  }
+  const { task, cause } = reminder;
+  return cause === 'due' && task.mode !== 'once' && followsWallClock(task);
+};
+
+/** Wall-clock reminders that were pending until eastward travel put their time in the past. */
+export const listSkippedReminders = (
+  sources: ReminderSource[],
+  listed: ReminderSummary[],
+  previousZoneId: string | null,
+  { now, zone }: TimeContext,
+): SourceReminder[] => {
+  if (previousZoneId === null || previousZoneId === zone.id) {
+    return [];
+  }
+  const previousZone = createTimeZone(previousZoneId);
+  const skippedTimes = new Set(
+    listed
+      .filter(({ fireAt }) => fireAt > now)
+      .map(({ fireAt }) => toInstant(toWallTime(fireAt, previousZone), zone))
+      .filter(shiftedAt => shiftedAt <= now),
+  );
+  const shiftedNow = toInstant(toWallTime(now, previousZone), zone);
+  return sources
+    .flatMap(source => source(shiftedNow) ?? [])
+    .filter(
+      reminder => skippedTimes.has(reminder.fireAt) && followsZone(reminder),
+    );
+};
+
+const getRetentionRank = ({ id }: ReminderSummary): number =>
+  hasReminderKind(id, ['review']) ? 1 : 0;
+
+const compareNewestFirst = (first: ReminderSummary, second: ReminderSummary) =>
+  second.fireAt - first.fireAt;
+
+/**
+ * Adds to the missed list. It keeps the latest entry per title and drops
+ * reviews first, so neither a frequent repeat nor a backlog displaces a task.
+ * Times after `now` were recorded before the clock was set back.
+ */
+export const addMissedReminders = (
+  log: DeliveryLog,
+  additions: ReminderSummary[],
+  now: Instant,
+): DeliveryLog => {
+  const dismissedUntil = Math.min(log.dismissedUntil, now);
+  const oldestFirst = [...log.missed, ...additions]
+    .filter(({ fireAt }) => fireAt > dismissedUntil && fireAt <= now)
+    .sort((first, second) => first.fireAt - second.fireAt);
+  const latestByTitle = new Map(
+    oldestFirst.map(({ id, title, fireAt }) => [title, { id, title, fireAt }]),
+  );
+  const missed = Array.from(latestByTitle.values())
+    .sort(
+      (first, second) =>
+        getRetentionRank(first) - getRetentionRank(second) ||
+        compareNewestFirst(first, second),
+    )
+    .slice(0, LOG_LIMITS.missedReminders)
+    .sort(compareNewestFirst);
+  return { ...log, missed, dismissedUntil };
+};

@@ -1,0 +1,85 @@
+import {
+  listUndeliveredReminders,
+  type PendingSnapshot,
+} from '../../domain/reminders/lateReminders';
+import {
+  addMissedReminders,
+  isReportable,
+  listSkippedReminders,
+  listUncoveredReminders,
+} from '../../domain/reminders/missedReminders';
+import type {
+  DeliveryLog,
+  ReminderSource,
+  ReminderSummary,
+} from '../../types/reminder';
+import { isSameJson } from '../../utils/isSameJson';
+import { selectRequestBuilder } from '../selectors/reminders';
+import { selectZone } from '../slices/clockSlice';
+import { deviceDataChanged, selectDeliveryLog } from '../slices/deviceSlice';
+import type { AppThunk } from '../types';
+import { saveDeviceValue } from './deviceData';
+
+/**
+ * A loss is stored at once. The coverage moves with most edits, and an edit
+ * writes only its own record, so `syncWithClock` stores the coverage.
+ */
+export const updateDeliveryLog =
+  (changes: Partial<DeliveryLog>): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const previous = selectDeliveryLog(getState());
+    const log = { ...previous, ...changes };
+    if (isSameJson(log, previous)) {
+      return;
+    }
+    if (
+      isSameJson([log.failed, log.missed], [previous.failed, previous.missed])
+    ) {
+      dispatch(deviceDataChanged({ deliveryLog: log }));
+    } else {
+      await dispatch(saveDeviceValue('deliveryLog', log));
+    }
+  };
+
+/**
+ * Logs the reminders that fell due without an alarm: dropped, refused, over
+ * the cap or skipped by travel. Resolves to those that were not logged before.
+ */
+export const logMissedReminders =
+  (
+    snapshot: PendingSnapshot,
+    sources: ReminderSource[],
+  ): AppThunk<Promise<ReminderSummary[]>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const { listed, now } = snapshot;
+    const time = { now, zone: selectZone(state) };
+    const previous = selectDeliveryLog(state);
+    const unscheduled = [
+      ...listUncoveredReminders(sources, previous, now),
+      ...listSkippedReminders(sources, listed, previous.zoneId, time),
+    ];
+    const additions = [
+      ...listUndeliveredReminders(snapshot),
+      ...previous.failed,
+      ...unscheduled.map(selectRequestBuilder(state)),
+    ];
+    const log = addMissedReminders(
+      previous,
+      additions.filter(isReportable),
+      now,
+    );
+    await dispatch(updateDeliveryLog(log));
+    const previousIds = new Set(previous.missed.map(({ id }) => id));
+    return log.missed.filter(({ id }) => !previousIds.has(id));
+  };
+
+/** A reminder that arrives after it was reported was only late. */
+export const withdrawMissedReminder =
+  (id: string): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const { missed } = selectDeliveryLog(getState());
+    return dispatch(
+      updateDeliveryLog({ missed: missed.filter(entry => entry.id !== id) }),
+    );
+  };

@@ -1,0 +1,145 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
+import { dismissMissedReminders } from '../../../src/redux/thunks/reminderControls';
+import { createMemoryItem, createOneOffTask } from '../../support/builders';
+import {
+  closeApp,
+  createFiveMinuteTask,
+  createTaskAt,
+  listMissed,
+  pressButton,
+} from '../../support/reminderHelpers';
+import { launchTestApp, type TestApp } from '../../support/TestApp';
+import { parseLocalTime } from '../../support/time';
+
+const RENT = createOneOffTask();
+
+const launchOnAndroid = data => launchTestApp(data, { os: 'android' });
+
+const forceStopUntil = async (app: TestApp, localTime: string) => {
+  await closeApp(app);
+  app.phone.scheduler.dropAlarms();
+  await app.advanceTo(localTime);
+};
+
+describe('the next opening', () => {
+  test('shows a reminder whose alarm was dead', async () => {
+    const app = await launchOnAndroid({ tasks: [RENT] });
+    await forceStopUntil(app, '2027-01-08 08:00');
+    await app.open();
+    expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
+  });
+
+  test('shows a repeat that ran out of slots, but not the one-off that a digest delivered', async () => {
+    const app = await launchTestApp({ tasks: [createFiveMinuteTask(), RENT] });
+    await closeApp(app);
+    await app.advance(DAY_MS);
+    await app.open();
+    expect(listMissed(app)).toEqual(['2027-01-07 13:05 Stretch']);
+  });
+
+  test('shows what ran out of slots after a crash in the foreground', async () => {
+    const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
+    await app.advance(MINUTE_MS);
+    app.kill();
+    await app.advance(DAY_MS);
+    await app.open();
+    expect(listMissed(app)).toEqual(['2027-01-07 13:05 Stretch']);
+  });
+
+  test('shows nothing when every reminder arrived', async () => {
+    const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
+    await closeApp(app);
+    await app.advance(4 * HOUR_MS);
+    await app.open();
+    expect(listMissed(app)).toEqual([]);
+  });
+
+  test('shows a task although more than 100 later reviews were missed', async () => {
+    const memoryItems = Array.from({ length: 150 }, (_, index) =>
+      createMemoryItem({
+        id: `item-${index}`,
+        title: `Item ${index}`,
+        startAt: parseLocalTime('2027-01-07 16:00') + index * MINUTE_MS,
+      }),
+    );
+    const app = await launchOnAndroid({ tasks: [RENT], memoryItems });
+    await forceStopUntil(app, '2027-01-08 07:00');
+    await app.open();
+    expect(listMissed(app)).toHaveLength(100);
+    expect(listMissed(app)).toContain('2027-01-07 15:00 Rent');
+  });
+});
+
+describe('a missed reminder', () => {
+  test('is still shown when the process died while cancelling its alarm', async () => {
+    const app = await launchOnAndroid({ tasks: [RENT] });
+    await forceStopUntil(app, '2027-01-08 08:00');
+    app.phone.scheduler.shouldRejectCancel = () => {
+      app.kill();
+      return false;
+    };
+    await app.open();
+    await app.open();
+    expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
+  });
+
+  test('is not shown again once dismissed', async () => {
+    const app = await launchOnAndroid({ tasks: [RENT] });
+    await forceStopUntil(app, '2027-01-07 15:10');
+    await app.open();
+    await app.dispatch(dismissMissedReminders());
+    await app.restart();
+    expect(listMissed(app)).toEqual([]);
+  });
+
+  test('is withdrawn when it arrives after all', async () => {
+    const app = await launchOnAndroid({ tasks: [RENT] });
+    await forceStopUntil(app, '2027-01-07 15:10');
+    await app.open();
+    app.phone.scheduler.restoreAlarms();
+    await app.advance(MINUTE_MS);
+    expect(listMissed(app)).toEqual([]);
+  });
+
+  test('is shown although an earlier one was dismissed while the clock was ahead', async () => {
+    const later = createTaskAt('2027-02-01 09:00', 'Later');
+    const app = await launchOnAndroid({ tasks: [RENT, later] });
+    await forceStopUntil(app, '2027-02-06 08:00');
+    await app.open();
+    await app.dispatch(dismissMissedReminders());
+    app.phone.clock.adjustBy(-30 * DAY_MS);
+    await app.restart();
+    await forceStopUntil(app, '2027-01-08 08:00');
+    await app.open();
+    expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
+  });
+});
+
+describe('a refill in the background', () => {
+  const MISSED_NOTICE = { title: '1 reminder did not arrive on time' };
+
+  test('names a stale reminder that it cancels after a reboot', async () => {
+    const app = await launchOnAndroid({
+      tasks: [createTaskAt('2027-01-07 09:00', 'Call'), RENT],
+    });
+    await forceStopUntil(app, '2027-01-07 20:00');
+    app.phone.scheduler.restoreAlarms();
+    await app.advance(MINUTE_MS);
+    expect(app.phone.scheduler.fired).toMatchObject([
+      { title: 'Call' },
+      { ...MISSED_NOTICE, body: 'Rent' },
+    ]);
+  });
+
+  test('names once what ran out of slots before a button was pressed', async () => {
+    const app = await launchTestApp({ tasks: [createFiveMinuteTask(), RENT] });
+    await closeApp(app);
+    await app.advanceTo('2027-01-07 15:01');
+    await pressButton(app, 'done');
+    await app.advance(HOUR_MS);
+    const notices = app.phone.scheduler.fired.filter(
+      ({ title }) => title === MISSED_NOTICE.title,
+    );
+    expect(notices).toMatchObject([{ body: 'Stretch' }]);
+  });
+});
