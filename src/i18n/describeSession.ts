@@ -19,6 +19,16 @@ export const formatWorkedTime = (
   { formatDuration }: Localizer,
 ): string => formatDuration(workedSec * SECOND_MS, 'hours');
 
+/** One unit, such as "45 min" or "1.5 h". `unitsKey` names the catalogue's unit templates. */
+export const formatShortWorkedTime = (
+  minutes: number,
+  unitsKey: 'common.duration' | 'special.history.bar',
+  { t }: Localizer,
+): string =>
+  minutes < 60
+    ? t(`${unitsKey}.minutes`, { value: minutes })
+    : t(`${unitsKey}.hours`, { value: Number((minutes / 60).toFixed(1)) });
+
 /** The time alone when it falls today. */
 export const formatFinishTime = (
   finishAt: Instant,

@@ -67,7 +67,7 @@ export const PlanEditorScreen = ({ route }: RootScreenProps<'PlanEditor'>) => {
     <EditorSheet
       title={t(plan ? 'special.editor.editTitle' : 'special.editor.newTitle')}
       editor={editor}
-      height={700}
+      height={660}
     >
       {activeSession?.planId === draft.id && (
         <Callout

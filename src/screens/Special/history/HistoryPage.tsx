@@ -8,10 +8,11 @@ import {
   getPeriodWork,
   type PeriodUnit,
   type PlanTotal,
+  toWholeMinutes,
 } from '../../../domain/special/history';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
-import { formatWorkedTime } from '../../../i18n/describeSession';
+import { formatShortWorkedTime } from '../../../i18n/describeSession';
 import {
   selectPastSessions,
   selectPlanTotals,
@@ -59,8 +60,9 @@ export const HistoryPage = ({ onBack }: { onBack?: () => void }) => {
   );
 
   const formatCurrentWork = (unit: PeriodUnit) =>
-    formatWorkedTime(
-      getPeriodWork(workByDay, unit, today).workedSec,
+    formatShortWorkedTime(
+      toWholeMinutes(getPeriodWork(workByDay, unit, today).workedSec),
+      'common.duration',
       localizer,
     );
   const figures = [

@@ -16,7 +16,10 @@ import {
 } from '../../../domain/special/history';
 import { toDateParts } from '../../../domain/time/dayNumber';
 import { useLocalizer } from '../../../hooks/useLocalizer';
-import { formatWorkedTime } from '../../../i18n/describeSession';
+import {
+  formatShortWorkedTime,
+  formatWorkedTime,
+} from '../../../i18n/describeSession';
 import type { DayNumber } from '../../../types/time';
 
 const PERIOD_UNITS: PeriodUnit[] = ['day', 'week'];
@@ -51,13 +54,6 @@ export const WorkChart = ({ workByDay }: { workByDay: WorkByDay }) => {
       tone: lastDay >= today ? 'violet' : undefined,
     };
   };
-
-  const formatBarValue = (minutes: number) =>
-    minutes < 60
-      ? t('special.history.barMinutes', { value: minutes })
-      : t('special.history.barHours', {
-          value: Number((minutes / 60).toFixed(1)),
-        });
 
   const handleUnitSelect = (selectedUnit: PeriodUnit) => {
     setUnit(selectedUnit);
@@ -100,7 +96,9 @@ export const WorkChart = ({ workByDay }: { workByDay: WorkByDay }) => {
       <BarChart
         label={t(`special.history.chart.${unit}`)}
         bars={periods.map(toBar)}
-        formatValue={formatBarValue}
+        formatValue={minutes =>
+          formatShortWorkedTime(minutes, 'special.history.bar', localizer)
+        }
       />
     </>
   );

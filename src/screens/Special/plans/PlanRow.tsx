@@ -63,7 +63,7 @@ export const PlanRow = memo(({ plan, isSelected, onSelect }: Props) => {
         tone={actions.isActive ? 'success' : 'primary'}
         isSelected={isSelected}
         control={
-          <IconButton {...startAction} variant="filled" ignoresDoubleTap />
+          <IconButton {...startAction} variant="tinted" ignoresDoubleTap />
         }
         gestureActions={[editAction, deleteAction]}
         onPress={() => onSelect(plan.id)}
