@@ -26,6 +26,7 @@ const ToastBody = ({ type, text1, props: { action }, hide }: ToastParams) => {
         </AppText>
         {action && (
           <Touchable
+            ignoresDoubleTap
             style={styles.action}
             onPress={() => {
               hide();
