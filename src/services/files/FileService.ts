@@ -1,7 +1,7 @@
 export type PickedFile = {
   sizeBytes: number;
-  /** Reads the file as UTF-8. */
-  readText(): Promise<string>;
+  /** Reads the file as UTF-8. Invalid bytes give null on iOS and U+FFFD on Android. */
+  readText(): Promise<string | null>;
 };
 
 export interface FileService {

@@ -56,6 +56,7 @@ export const pickFile = async (): Promise<PickedFile | null> => {
     pickedDocument.size ?? (await fs.stat(await getLocalPath())).size;
   return {
     sizeBytes: Number(size),
-    readText: async () => fs.readFile(await getLocalPath(), 'utf8'),
+    readText: async () =>
+      (await fs.readFile(await getLocalPath(), 'utf8')) ?? null,
   };
 };

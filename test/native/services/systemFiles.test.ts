@@ -74,7 +74,10 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => rmSync(testDirectory, { recursive: true }));
+afterEach(() => {
+  jest.restoreAllMocks();
+  rmSync(testDirectory, { recursive: true });
+});
 
 describe('sharing', () => {
   it('shares text without treating a dismissal as an error', async () => {
@@ -104,6 +107,12 @@ describe('pickFile', () => {
   it('reads the picked file as UTF-8', async () => {
     const file = await pickTestFile(BACKUP_TEXT, 18);
     expect(await file.readText()).toBe(BACKUP_TEXT);
+  });
+
+  it('reads null when the platform cannot decode the file', async () => {
+    const file = await pickTestFile(BACKUP_TEXT, 18);
+    jest.spyOn(ReactNativeBlobUtil.fs, 'readFile').mockResolvedValue(undefined);
+    expect(await file.readText()).toBeNull();
   });
 
   it('reports the size without copying the file', async () => {
