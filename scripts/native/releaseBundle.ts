@@ -13,7 +13,7 @@ export const MAX_BYTECODE_MB = 6;
 
 type Platform = (typeof PLATFORMS)[number];
 
-export type ReleaseBundle = {
+type ReleaseBundle = {
   bytecodeMb: number;
   /** POSIX paths relative to the project root. */
   modulePaths: string[];

@@ -39,6 +39,16 @@ describe.each(PLATFORM_NAMES)('index.js on %s', os => {
     ).toBeTruthy();
   });
 
+  it('renders every other tab', async () => {
+    const app = await startApp(os, { now });
+    const screen = await app.renderApp();
+    const { fireEventAsync } = require('@testing-library/react-native/pure');
+    for (const name of ['Review', 'Tasks', 'Tools', 'Mine']) {
+      await fireEventAsync.press(screen.getByRole('tab', { name }));
+      expect(screen.getByRole('tab', { name, selected: true })).toBeTruthy();
+    }
+  });
+
   it('schedules a saved task through Notifee', async () => {
     const { trigger } = await scheduleTask(os);
     expect(trigger.timestamp).toBe(Date.parse('2027-01-07T15:00+08:00'));
