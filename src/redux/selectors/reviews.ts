@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isActiveItem } from '../../domain/review/curve';
 import type { ReviewContext } from '../../domain/review/extraReview';
 import { countDailyReviews } from '../../domain/review/reviewLoad';
 import { groupReviews } from '../../domain/review/reviewStatus';
@@ -31,14 +30,4 @@ export const selectReviewAgenda = createSelector(
   [selectReviewGroups, selectEndOfToday],
   ({ due, upcoming }, endOfToday) =>
     due.concat(upcoming.filter(({ dueAt }) => dueAt < endOfToday)),
-);
-
-/** Active items that fall due before midnight, oldest first. */
-export const selectReviewsDueToday = createSelector(
-  [selectMemoryItems, selectEndOfToday],
-  (items, endOfToday) =>
-    items
-      .filter(isActiveItem)
-      .filter(item => item.nextDueAt < endOfToday)
-      .sort((first, second) => first.nextDueAt - second.nextDueAt),
 );

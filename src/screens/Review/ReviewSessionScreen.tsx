@@ -21,13 +21,11 @@ export const ReviewSessionScreen = () => {
     onBack: navigation.goBack,
   };
 
-  // A toast would cover the answer buttons, so the notice is part of the page.
+  // A toast would cover the answer buttons, so the notice sits above them.
   const notice = undoableAnswer && (
     <Callout
       {...RESULT_STYLES[undoableAnswer.result]}
-      message={t(`review.session.notices.${undoableAnswer.result}`, {
-        title: undoableAnswer.title,
-      })}
+      message={t(`review.notices.${undoableAnswer.result}`)}
       action={{
         label: t('common.undo'),
         onPress: () => session.undoAnswer(undoableAnswer),
@@ -45,15 +43,17 @@ export const ReviewSessionScreen = () => {
         {...pageProps}
         figures={doneCount > 0 ? figures : undefined}
         footer={
-          <Button
-            label={t('common.done')}
-            ignoresDoubleTap
-            onPress={navigation.goBack}
-          />
+          <>
+            {notice}
+            <Button
+              label={t('common.done')}
+              ignoresDoubleTap
+              onPress={navigation.goBack}
+            />
+          </>
         }
       >
         <SessionSummary doneCount={doneCount} />
-        {notice}
       </Page>
     );
   }
@@ -71,7 +71,10 @@ export const ReviewSessionScreen = () => {
       }
       overlap={<SessionCard review={currentReview} />}
       footer={
-        <AnswerButtons review={currentReview} onAnswer={session.saveAnswer} />
+        <>
+          {notice}
+          <AnswerButtons review={currentReview} onAnswer={session.saveAnswer} />
+        </>
       }
     >
       <Button
@@ -81,7 +84,6 @@ export const ReviewSessionScreen = () => {
         ignoresDoubleTap
         onPress={() => session.skipReview(currentReview)}
       />
-      {notice}
     </Page>
   );
 };

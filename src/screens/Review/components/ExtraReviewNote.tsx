@@ -15,7 +15,17 @@ export const ExtraReviewNote = ({ item }: { item: MemoryItem }) => {
   const countdown = findTiedCountdown(item, context);
   const dueAt = findExtraDueAt(item, context);
   if (!countdown || dueAt === null) {
-    return null;
+    return (
+      item.extraReviewedAt !== null && (
+        <Callout
+          icon={Hourglass}
+          tone="success"
+          message={t('review.detail.extraDone', {
+            time: formatDateTime(item.extraReviewedAt),
+          })}
+        />
+      )
+    );
   }
   return (
     <Callout

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import Brain from 'lucide-react-native/icons/brain';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo } from 'react';
@@ -14,6 +14,10 @@ import {
 } from '../../../domain/review/reviewStatus';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
+import type {
+  ReviewStackParams,
+  RootStackParams,
+} from '../../../navigation/routes';
 import { selectReviewGroups } from '../../../redux/selectors/reviews';
 import { LoadChart } from './LoadChart';
 
@@ -24,7 +28,8 @@ type Props = { selectedId?: string; onSelect: (id: string) => void };
 
 export const ReviewList = ({ selectedId, onSelect }: Props) => {
   const { t } = useLocalizer();
-  const navigation = useNavigation();
+  const navigation =
+    useNavigation<NavigationProp<ReviewStackParams & RootStackParams>>();
   const groups = useAppSelector(selectReviewGroups);
   const entries = useMemo(
     () =>
@@ -35,11 +40,6 @@ export const ReviewList = ({ selectedId, onSelect }: Props) => {
   );
   const hasDueReviews = groups.due.length > 0;
   const openEditor = () => navigation.navigate('ReviewEditor');
-  const openSession = () =>
-    navigation.navigate('Tabs', {
-      screen: 'ReviewTab',
-      params: { screen: 'ReviewSession' },
-    });
 
   return (
     <ListPage
@@ -57,7 +57,8 @@ export const ReviewList = ({ selectedId, onSelect }: Props) => {
                 label={t('review.session.title')}
                 icon={Play}
                 isCompact
-                onPress={openSession}
+                ignoresDoubleTap
+                onPress={() => navigation.navigate('ReviewSession')}
               />
             )}
           </>

@@ -16,11 +16,7 @@ import { answerReview } from '../../../redux/thunks/reviews';
 import type { ReviewResult } from '../../../types/memoryItem';
 import { findById } from '../../../utils/collections';
 
-type Answer = {
-  title: string;
-  result: ReviewResult;
-  change: RecordChange<'memoryItems'>;
-};
+type Answer = { result: ReviewResult; change: RecordChange<'memoryItems'> };
 
 /** Each answer is saved at once, so leaving the screen loses nothing. */
 export const useReviewSession = () => {
@@ -40,7 +36,7 @@ export const useReviewSession = () => {
     recordOutcome(review, result);
     const saved = await runChange(answerReview(review, result));
     if (saved.ok) {
-      setLastAnswer({ title: review.item.title, result, change: saved.value });
+      setLastAnswer({ result, change: saved.value });
       AccessibilityInfo.announceForAccessibility(t(`review.notices.${result}`));
     }
   };
