@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 const MAX_TAP_DISTANCE = 10;
@@ -34,6 +34,8 @@ export const emulatePhoneBehaviour = (): void => {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+  // A browser has no system UI for the app to theme.
+  Object.assign(Appearance, { setColorScheme: () => {} });
   // Hides inactive tabs.
   enableScreens();
   suppressClickAfterDrag();

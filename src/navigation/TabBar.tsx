@@ -5,11 +5,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Touchable } from '../components/Button/Touchable';
 import { Icon } from '../components/Icon/Icon';
 import { RootBanner } from '../components/Shell/RootBanner';
 import { AppText } from '../components/Text/AppText';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useStyles } from '../hooks/useStyles';
 import { RunningStrip } from '../screens/Special/RunningStrip';
@@ -30,6 +31,12 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles(createStyles);
   const { t } = useLocalizer();
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // Android shrinks the app for the keyboard, which would lift the bar above it.
+  if (isKeyboardVisible && Platform.OS === 'android') {
+    return null;
+  }
   return (
     <View>
       <RootBanner />

@@ -2,11 +2,14 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { RootStackParams } from './routes';
 
 /** A link only opens and fills a screen. It never saves, deletes or unlocks anything. */
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ['cungui://'],
+  // The default gives up after 150 ms, which drops a launch link on a slow phone.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { Button, type ButtonProps } from '../Button/Button';
 import { Row } from '../Layout/Flex';
 import { AppText } from '../Text/AppText';
 import { createStyles } from './Dialog.styles';
+import { DialogWindow } from './DialogWindow';
 
 type Props = {
   title: string;
   message?: string;
   /** Shown at the end, in order. The main action comes last. */
   actions: ButtonProps[];
-  /** Called by the Android Back button. */
+  /** Called by the Android Back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children?: ReactNode;
 };
@@ -26,18 +26,9 @@ export const Dialog = ({
   children,
 }: Props) => {
   const styles = useStyles(createStyles);
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <View style={styles.scrim}>
+    <DialogWindow title={title} onDismiss={onDismiss}>
+      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
         <View style={styles.dialog}>
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
@@ -58,6 +49,6 @@ export const Dialog = ({
           </Row>
         </View>
       </View>
-    </Modal>
+    </DialogWindow>
   );
 };

@@ -24,8 +24,8 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.pill,
       backgroundColor: colors.border,
     },
+    title: { flex: 1 },
     header: {
-      justifyContent: 'space-between',
       paddingLeft: SPACING.xl,
       paddingRight: SPACING.sm,
       paddingBottom: SPACING.sm,

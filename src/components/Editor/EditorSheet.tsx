@@ -19,6 +19,9 @@ import { SheetForm } from './SheetForm';
 
 const SLIDE_ANIMATION = { duration: 220 };
 
+/** Below this height, as on a phone in landscape, Save moves into the header. */
+const MIN_HEIGHT_FOR_FOOTER = 420;
+
 /** The library's handle announces itself as an English-only slider. */
 const SheetHandle = () => {
   const styles = useStyles(createStyles);
@@ -57,8 +60,18 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
     }
   }, [isSaved, navigation]);
 
+  const hasFooter = availableHeight >= MIN_HEIGHT_FOR_FOOTER;
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      isCompact={!hasFooter}
+      ignoresDoubleTap
+      onPress={editor.saveDraft}
+    />
+  );
+
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onAccessibilityEscape={navigation.goBack}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -87,9 +100,10 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
             onClose={navigation.goBack}
           >
             <Row style={styles.header}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant="title" style={styles.title}>
                 {title}
               </AppText>
+              {!hasFooter && saveButton}
               <IconButton
                 icon={X}
                 label={t('common.close')}
@@ -97,13 +111,11 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
               />
             </Row>
             <SheetForm>{children}</SheetForm>
-            <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-              <Button
-                label={t('common.save')}
-                ignoresDoubleTap
-                onPress={editor.saveDraft}
-              />
-            </View>
+            {hasFooter && (
+              <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+                {saveButton}
+              </View>
+            )}
           </BottomSheet>
         )}
       </View>

@@ -3,9 +3,10 @@ import {
   type BottomSheetScrollViewMethods,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type HostInstance, TextInput, View } from 'react-native';
 import { SPACING } from '../../constants/metrics';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { FormContext } from '../Form/FormContext';
 import { styles } from './SheetForm.styles';
 
@@ -16,7 +17,7 @@ export const SheetForm = ({ children }: { children: ReactNode }) => {
 
   const formHost = useMemo(() => {
     let isRevealing = false;
-    const revealField = (field: View) => {
+    const revealField = (field: HostInstance) => {
       // Fields report in document order, so the first of a batch is the topmost.
       if (isRevealing || !content.current) {
         return;
@@ -26,11 +27,23 @@ export const SheetForm = ({ children }: { children: ReactNode }) => {
         isRevealing = false;
       });
       field.measureLayout(content.current, (_left, top) =>
-        scrollView.current?.scrollTo({ y: top - SPACING.lg, animated: false }),
+        scrollView.current?.scrollTo({
+          y: top - SPACING.xxxl,
+          animated: false,
+        }),
       );
     };
     return { Input: BottomSheetTextInput, revealField };
   }, []);
+
+  // The sheet shrinks after a field takes focus, which can hide that field.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useEffect(() => {
+    const focusedInput = TextInput.State.currentlyFocusedInput();
+    if (isKeyboardVisible && focusedInput) {
+      formHost.revealField(focusedInput);
+    }
+  }, [formHost, isKeyboardVisible]);
 
   return (
     <BottomSheetScrollView ref={scrollView} keyboardShouldPersistTaps="handled">

@@ -1,5 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import { Dimensions, StatusBar, useColorScheme } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  Appearance,
+  Dimensions,
+  StatusBar,
+  useColorScheme,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createTheme } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -19,6 +24,13 @@ export const AppFrame = ({ children }: { children: ReactNode }) => {
     [isDark, textSize],
   );
   const [width, setWidth] = useState(Dimensions.get('window').width);
+
+  // System pickers, the keyboard and the share sheet follow this override.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      themeSetting === 'system' ? 'unspecified' : themeSetting,
+    );
+  }, [themeSetting]);
 
   return (
     <ThemeContext value={theme}>
