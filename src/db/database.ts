@@ -32,8 +32,13 @@ export type Database = ReturnType<typeof createDatabase>;
 export const createDatabase = (store: KeyValueStore) => {
   const client = new StorageClient(store);
   const repositories = createRepositories(client);
-  const { activeSession, finishedSessions, getDeviceRepository, settings } =
-    repositories;
+  const {
+    activeSession,
+    finishedSessions,
+    getDeviceRepository,
+    settings,
+    unseenSummary,
+  } = repositories;
   const { countdowns, memoryItems, specialPlans, tasks } =
     repositories.collections;
   /** The device values as storage holds them. */
@@ -57,8 +62,9 @@ export const createDatabase = (store: KeyValueStore) => {
       flags: await getDeviceRepository('flags').read(keys),
       sunTimes: await getDeviceRepository('sunTimes').read(keys),
     };
+    const summarySession = await unseenSummary.read(keys);
     storedDeviceData = { ...deviceData };
-    return { launchData, deviceData };
+    return { launchData, deviceData, summarySession };
   };
 
   /** Quarantines damaged values and deletes replaced generations. Safe to repeat. */
@@ -73,7 +79,10 @@ export const createDatabase = (store: KeyValueStore) => {
   /** A finished session enters the history and leaves the active slot in one transaction. */
   const saveSession = (session: SpecialSession) =>
     session.phase === 'finished'
-      ? finishedSessions.save(session, [activeSession.toEntry(null)])
+      ? finishedSessions.save(session, [
+          activeSession.toEntry(null),
+          unseenSummary.toEntry(session),
+        ])
       : activeSession.save(session);
 
   /** Replaces all user data or none of it. Call `cleanUp` to delete the old data. */
@@ -116,6 +125,7 @@ export const createDatabase = (store: KeyValueStore) => {
     cleanUp,
     readFinishedSessions,
     saveSession,
+    clearUnseenSummary: () => unseenSummary.save(null),
     replaceUserData,
     wipeDeviceData,
   };

@@ -87,6 +87,13 @@ export const createRepositories = (client: StorageClient) => {
     name: Name,
     schema: v.GenericSchema<unknown, RecordTypes[Name]>,
   ) => createRecordRepository(client, name, schema);
+  const createSessionValue = (name: string) =>
+    createValueRepository(
+      client,
+      keyPrefix => keyPrefix + name,
+      v.nullable(sessionSchema),
+      null,
+    );
 
   const collections: {
     [Name in CollectionName]: RecordRepository<RecordTypes[Name]>;
@@ -106,12 +113,8 @@ export const createRepositories = (client: StorageClient) => {
   return {
     collections,
     finishedSessions: createRecordRepository(client, 'sessions', sessionSchema),
-    activeSession: createValueRepository(
-      client,
-      keyPrefix => `${keyPrefix}activeSession`,
-      v.nullable(sessionSchema),
-      null,
-    ),
+    activeSession: createSessionValue('activeSession'),
+    unseenSummary: createSessionValue('unseenSummary'),
     settings: createValueRepository(
       client,
       keyPrefix => `${keyPrefix}settings`,

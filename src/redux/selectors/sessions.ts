@@ -48,7 +48,7 @@ export const selectPastSessions = createSelector(
   sessions => sortNewestFirst(sessions ?? []),
 );
 
-/** A run that finished in an earlier process is found in the history, once that is loaded. */
+/** An old notification can reopen a summary seen in an earlier process; the history holds that run. */
 export const selectRunPageSession = (
   state: RootState,
 ): SpecialSession | undefined =>

@@ -10,7 +10,7 @@ type SessionsState = {
   observedAt: Instant;
   /** Null until `loadFinishedSessions` has read the history. */
   finished: SpecialSession[] | null;
-  /** The run that last finished in this process, until another starts. */
+  /** The run that last finished. A launch restores it only while its summary is unseen. */
   lastFinished: SpecialSession | null;
   hasUnseenSummary: boolean;
   isRunPageFocused: boolean;
@@ -53,6 +53,13 @@ export const sessionsSlice = createSlice({
     ) => {
       state.finished = action.payload;
     },
+    unseenSummaryLoaded: (
+      state,
+      { payload }: PayloadAction<SpecialSession | null>,
+    ) => {
+      state.lastFinished = payload;
+      state.hasUnseenSummary = payload !== null;
+    },
     summarySeen: state => {
       state.hasUnseenSummary = false;
     },
@@ -89,6 +96,7 @@ export const {
   sessionSaved,
   sessionTimeObserved,
   finishedSessionsLoaded,
+  unseenSummaryLoaded,
   summarySeen,
   runPageFocusChanged,
 } = sessionsSlice.actions;

@@ -5,6 +5,7 @@ import {
   deviceDataChanged,
   selectUnreportedDamageCount,
 } from '../slices/deviceSlice';
+import { unseenSummaryLoaded } from '../slices/sessionsSlice';
 import type { AppThunk } from '../types';
 import { logDiagnostic } from './deviceData';
 
@@ -25,9 +26,11 @@ export const loadData =
         return true;
       }
       try {
-        const { launchData, deviceData } = await database.open();
+        const { launchData, deviceData, summarySession } =
+          await database.open();
         dispatch(userDataLoaded(launchData));
         dispatch(deviceDataChanged(deviceData));
+        dispatch(unseenSummaryLoaded(summarySession));
       } catch (error) {
         const isNewer = error instanceof NewerStorageVersionError;
         const loadStatus = isNewer ? 'newerVersion' : 'readFailed';

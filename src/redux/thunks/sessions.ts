@@ -17,7 +17,9 @@ import {
   selectFinishedSessions,
   selectSessionObservedAt,
   sessionSaved,
+  summarySeen,
 } from '../slices/sessionsSlice';
+import type { AppThunk } from '../types';
 import { commitChange, type SaveThunk } from './commitChange';
 import { logDiagnostic } from './deviceData';
 
@@ -70,6 +72,16 @@ export const skipSessionPhase = (
       ? skipPhase(session, time)
       : session;
   });
+
+/** A failure is harmless: the next launch offers the summary again. */
+export const markSummarySeen =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _, { database, storageQueue }) => {
+    dispatch(summarySeen());
+    return storageQueue
+      .run(database.clearUnseenSummary)
+      .catch(() => dispatch(logDiagnostic('storageWriteFailed')));
+  };
 
 /** Reads the history on first use, so its size does not slow the launch. */
 export const loadFinishedSessions =

@@ -16,10 +16,8 @@ import { useStyles } from '../../../hooks/useStyles';
 import { describeTiming, formatCycle } from '../../../i18n/describeSession';
 import { HISTORY_ID } from '../../../navigation/specialDetailIds';
 import { selectIsForeground } from '../../../redux/slices/appSlice';
-import {
-  selectHasUnseenSummary,
-  summarySeen,
-} from '../../../redux/slices/sessionsSlice';
+import { selectHasUnseenSummary } from '../../../redux/slices/sessionsSlice';
+import { markSummarySeen } from '../../../redux/thunks/sessions';
 import type { SpecialSession } from '../../../types/special';
 import type { DetailPageProps } from '../DetailPageProps';
 import { createStyles } from './SummaryPage.styles';
@@ -41,7 +39,7 @@ export const SummaryPage = ({
   useFocusEffect(
     useCallback(() => {
       if (isForeground && isUnseen) {
-        dispatch(summarySeen());
+        dispatch(markSummarySeen());
       }
     }, [dispatch, isForeground, isUnseen]),
   );
