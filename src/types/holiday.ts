@@ -37,8 +37,11 @@ export type TollFreePeriod = DayRange & {
   basis: (typeof TOLL_FREE_BASES)[number];
 };
 
-export type ScheduleCoverage = 'published' | 'unpublished' | 'beforeData';
+export const MISSING_SCHEDULES = ['beforeData', 'unpublished'] as const;
+
+export type MissingSchedule = (typeof MISSING_SCHEDULES)[number];
+
+export type ScheduleCoverage = 'published' | MissingSchedule;
 
 /** `normal` is a published day that is neither 休 nor 班, weekends included. */
-export type DayStatus =
-  'off' | 'makeUp' | 'normal' | Exclude<ScheduleCoverage, 'published'>;
+export type DayStatus = 'off' | 'makeUp' | 'normal' | MissingSchedule;

@@ -1,4 +1,8 @@
-import type { DayRange } from '../../types/holiday';
+import {
+  MISSING_SCHEDULES,
+  type DayRange,
+  type MissingSchedule,
+} from '../../types/holiday';
 import type { Result } from '../../types/result';
 import type { DayNumber } from '../../types/time';
 import { createFailure, createSuccess } from '../../utils/result';
@@ -6,12 +10,14 @@ import { containsDay, countDays } from '../calendar/dayRange';
 import { countWorkingDays, splitByCoverage } from '../calendar/workingDays';
 import { GREGORIAN_RANGE } from './dateInput';
 
-export type OffsetUnit = 'days' | 'workingDays';
+export const OFFSET_UNITS = ['days', 'workingDays'] as const;
+
+export type OffsetUnit = (typeof OFFSET_UNITS)[number];
 
 export type DateOffset = {
   day: DayNumber;
   /** Where a working-day offset had to assume Monday to Friday. */
-  missingSchedules: ('beforeData' | 'unpublished')[];
+  missingSchedules: MissingSchedule[];
 };
 
 /** The days passed when moving `distance` days from `start`, without `start`. */
@@ -50,7 +56,7 @@ export const calculateDateOffset = (
     return createFailure('outOfRange');
   }
   const parts = splitByCoverage(getTraversedRange(start, distance));
-  const missingSchedules = (['beforeData', 'unpublished'] as const).filter(
+  const missingSchedules = MISSING_SCHEDULES.filter(
     coverage => unit === 'workingDays' && countDays(parts[coverage]) > 0,
   );
   return createSuccess({ day, missingSchedules });

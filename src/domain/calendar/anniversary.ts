@@ -50,3 +50,7 @@ export const findNextLunarAnniversary = (
   }
   return null;
 };
+
+/** False for a date whose anniversary `findNextLunarAnniversary` can move. */
+export const occursEveryLunarYear = (date: LunarMonthAndDay): boolean =>
+  !date.isLeapMonth && date.day < 30;

@@ -53,7 +53,7 @@ const indexByDate = <Festival extends MonthAndDay>(
 const LUNAR_FESTIVALS_BY_DATE = indexByDate(LUNAR_FESTIVALS);
 const FIXED_FESTIVALS_BY_DATE = indexByDate(FIXED_DATE_FESTIVALS);
 
-const findLunarFestival = (date: LunarDate): FestivalId | null => {
+export const findLunarFestival = (date: LunarDate): FestivalId | null => {
   if (date.isLeapMonth) {
     return null;
   }

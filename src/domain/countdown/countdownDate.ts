@@ -35,6 +35,13 @@ export const findNextCountdownDay = (
   return lunarDate && findNextLunarAnniversary(lunarDate, fromDay);
 };
 
+/** The next occurrence, or the target date when none is left. */
+export const getCountedDay = (
+  countdown: CountdownSchedule,
+  today: DayNumber,
+): DayNumber =>
+  findNextCountdownDay(countdown, today) ?? fromIsoDate(countdown.targetDate);
+
 export const listCountdownDays = (
   countdown: CountdownSchedule,
   range: DayRange,

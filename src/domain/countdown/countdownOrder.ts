@@ -1,11 +1,9 @@
 import type { Countdown } from '../../types/countdown';
 import type { DayNumber } from '../../types/time';
-import { fromIsoDate } from '../time/dayNumber';
-import { findNextCountdownDay } from './countdownDate';
+import { getCountedDay } from './countdownDate';
 
 export type CountdownStatus = {
   countdown: Countdown;
-  /** The next occurrence, or the target date when none is left. */
   day: DayNumber;
   /** Negative once `day` has passed. */
   daysLeft: number;
@@ -15,8 +13,7 @@ const getCountdownStatus = (
   countdown: Countdown,
   today: DayNumber,
 ): CountdownStatus => {
-  const day =
-    findNextCountdownDay(countdown, today) ?? fromIsoDate(countdown.targetDate);
+  const day = getCountedDay(countdown, today);
   return { countdown, day, daysLeft: day - today };
 };
 

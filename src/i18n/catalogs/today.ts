@@ -1,3 +1,55 @@
 import { defineCatalog } from '../defineCatalog';
 
-export const today = defineCatalog({ en: {}, zh: {} });
+export const today = defineCatalog({
+  en: {
+    openCalendar: 'Open calendar',
+    holidayLength_one: '{{count}} day off',
+    holidayLength_other: '{{count}} days off',
+    lunarYear: 'Lunar year',
+    status: 'Schedule',
+    nextHoliday: '{{name}} holiday {{distance}}',
+    currentHoliday: '{{name}} holiday: day {{position}} of {{total}}',
+    makeUpNotice: '{{date}} is a make-up workday for {{name}}',
+    sun: {
+      enable: 'Enable location for sunrise/sunset',
+      blocked: 'Location is off for Cungui',
+      openSettings: 'Settings',
+      sunrise: 'Sunrise {{time}}',
+      sunset: 'Sunset {{time}}',
+      noSunrise: 'No sunrise',
+      noSunset: 'No sunset',
+      polarDay: 'Polar day: the sun does not set',
+      polarNight: 'Polar night: the sun does not rise',
+    },
+    due: {
+      title: 'Due today',
+      allReviews: 'All {{total}} reviews',
+      allTasks: 'All {{total}} tasks',
+    },
+  },
+  zh: {
+    openCalendar: '打开日历',
+    holidayLength_other: '放假 {{count}} 天',
+    lunarYear: '干支生肖',
+    status: '今日安排',
+    nextHoliday: '距{{name}}假期{{distance}}',
+    currentHoliday: '{{name}}假期第 {{position}} 天，共 {{total}} 天',
+    makeUpNotice: '{{date}}要上班（{{name}}调休）',
+    sun: {
+      enable: '开启定位，查看日出日落',
+      blocked: '寸晷没有定位权限',
+      openSettings: '去设置',
+      sunrise: '日出 {{time}}',
+      sunset: '日落 {{time}}',
+      noSunrise: '无日出',
+      noSunset: '无日落',
+      polarDay: '极昼：今天太阳不落',
+      polarNight: '极夜：今天太阳不升',
+    },
+    due: {
+      title: '今日待办',
+      allReviews: '全部 {{total}} 项复习',
+      allTasks: '全部 {{total}} 项任务',
+    },
+  },
+});

@@ -1,7 +1,7 @@
 import { getCalendarDay } from '../../../src/domain/calendar/calendarDay';
 import {
   buildMonthGrid,
-  parseYearMonth,
+  getDefaultDayOfMonth,
 } from '../../../src/domain/calendar/monthGrid';
 import {
   getStarSign,
@@ -70,21 +70,17 @@ describe('buildMonthGrid', () => {
   });
 });
 
-describe('parseYearMonth', () => {
-  it.each(['2027-02', '2027-2'])('reads %s', text => {
-    expect(parseYearMonth(text)).toEqual({
-      ok: true,
-      value: { year: 2027, month: 2 },
-    });
-  });
-
+describe('getDefaultDayOfMonth', () => {
   it.each([
-    ['2027-13', 'invalidDate'],
-    ['october', 'invalidDate'],
-    ['1899-12', 'outOfRange'],
-    ['2101-01', 'outOfRange'],
-  ])('rejects %s with %s', (text, error) => {
-    expect(parseYearMonth(text)).toEqual({ ok: false, error });
+    [2027, 1, '2027-01-31'],
+    [2027, 2, '2027-02-01'],
+    [2026, 1, '2026-01-01'],
+  ])('opens %i-%i on %s when today is 2027-01-31', (year, month, expected) => {
+    expect(
+      toIsoDate(
+        getDefaultDayOfMonth({ year, month }, fromIsoDate('2027-01-31')),
+      ),
+    ).toBe(expected);
   });
 });
 

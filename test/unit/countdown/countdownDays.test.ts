@@ -4,20 +4,9 @@ import {
 } from '../../../src/domain/countdown/countdownDate';
 import { listCountdownStatuses } from '../../../src/domain/countdown/countdownOrder';
 import { fromIsoDate, toIsoDate } from '../../../src/domain/time/dayNumber';
-import type { Countdown } from '../../../src/types/countdown';
+import { createCountdown } from '../../support/builders';
 
 const TODAY = fromIsoDate('2027-01-07');
-
-const buildCountdown = (overrides: Partial<Countdown>): Countdown => ({
-  id: 'countdown',
-  title: 'Exam',
-  targetDate: '2027-01-17',
-  repeatYearly: false,
-  calendar: 'gregorian',
-  noticeDays: [],
-  createdAt: 0,
-  ...overrides,
-});
 
 describe('findNextCountdownDay', () => {
   it.each([
@@ -68,7 +57,7 @@ describe('findNextCountdownDay', () => {
 
 describe('listCountdownDays', () => {
   it('lists a lunar date twice when one Gregorian year holds it twice', () => {
-    const laba = buildCountdown({
+    const laba = createCountdown({
       targetDate: '2021-01-20',
       repeatYearly: true,
       calendar: 'lunar',
@@ -86,14 +75,14 @@ describe('listCountdownDays', () => {
 
 describe('listCountdownStatuses', () => {
   it('acceptance check 1: counts 10 days, then 9 on the next day', () => {
-    const countdowns = [buildCountdown({ targetDate: '2027-01-17' })];
+    const countdowns = [createCountdown({ targetDate: '2027-01-17' })];
     expect(listCountdownStatuses(countdowns, TODAY)[0].daysLeft).toBe(10);
     expect(listCountdownStatuses(countdowns, TODAY + 1)[0].daysLeft).toBe(9);
   });
 
   it('orders today, then upcoming, then passed', () => {
     const countdowns = [-40, 10, -2, 0, 3].map(offset =>
-      buildCountdown({ targetDate: toIsoDate(TODAY + offset) }),
+      createCountdown({ targetDate: toIsoDate(TODAY + offset) }),
     );
     expect(
       listCountdownStatuses(countdowns, TODAY).map(status => status.daysLeft),
