@@ -29,6 +29,10 @@ export type BackupError =
       field: string;
     };
 
+/** Every field that holds an instant is named `at` or ends in `At`. */
+export const isInstantField = (name: string): boolean =>
+  name === 'at' || name.endsWith('At');
+
 /** Each half of a surrogate pair accounts for two of the pair's four bytes. */
 const getUtf8Size = (codeUnit: number): number => {
   if (codeUnit < 0x80) {

@@ -37,6 +37,8 @@ const MAX_LABEL_LENGTH = 30;
 /** A UTF-8 decoder yields U+FFFD for invalid bytes, and NUL for UTF-16 text. */
 const DECODING_ARTIFACTS = ['\ufffd', '\0'];
 
+const ENCODING_CHECK_PATTERN = /"encodingCheck"\s*:\s*"([^"\\]{0,20})"/;
+
 const IsoInstantSchema: InstantSchema = v.pipe(
   v.string(),
   v.transform(text => parseIsoDateTime(text) ?? NaN),
@@ -86,7 +88,10 @@ const parseJson = (text: string): unknown => {
   try {
     return JSON.parse(trimmedText);
   } catch {
-    throw new BackupValidationError({ code: 'notJson' });
+    // Decoding UTF-8 as GBK can also consume the quote that ends a string.
+    const checkText = ENCODING_CHECK_PATTERN.exec(body)?.[1] ?? ENCODING_CHECK;
+    const code = checkText === ENCODING_CHECK ? 'notJson' : 'garbledText';
+    throw new BackupValidationError({ code });
   }
 };
 

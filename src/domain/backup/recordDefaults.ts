@@ -96,7 +96,7 @@ export const addSessionDefaults = (
         readNumber(record.pausedRemainingSec)
       : 0;
   return {
-    plan: plan ?? (isFinished ? UNKNOWN_PLAN : undefined),
+    plan: plan ?? UNKNOWN_PLAN,
     endedAt: isFinished ? record.phaseEndsAt : null,
     phaseEndsAt: isPaused ? record.startedAt : record.endedAt,
     pausedRemainingSec: null,
@@ -105,5 +105,7 @@ export const addSessionDefaults = (
     dailyWork: record.dailyWork ?? estimateDailyWork(record, zone),
     stoppedEarly: false,
     ...record,
+    // An unfinished run cannot continue without a plan, so its `planId` is invalid.
+    planId: plan || record.plan || isFinished ? record.planId : undefined,
   };
 };

@@ -3,11 +3,12 @@ import type { TimeContext } from '../../types/time';
 import type { UserData } from '../../types/userData';
 import { isTaskDone } from '../tasks/taskStatus';
 import { toIsoDateTime } from '../time/isoDateTime';
-import { BACKUP_APP, BACKUP_VERSION, ENCODING_CHECK } from './backupFormat';
-
-/** Every field that holds an instant is named `at` or ends in `At`. */
-const isInstantField = (name: string): boolean =>
-  name === 'at' || name.endsWith('At');
+import {
+  BACKUP_APP,
+  BACKUP_VERSION,
+  ENCODING_CHECK,
+  isInstantField,
+} from './backupFormat';
 
 const UNUSED_SCHEDULE_FIELDS = {
   at: null,

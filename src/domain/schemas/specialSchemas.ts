@@ -57,4 +57,14 @@ export const createSessionSchema = (
       ),
       ['pausedPhase'],
     ),
+    v.forward(
+      v.check(run => run.phase !== 'paused' || run.pausedRemainingSec !== null),
+      ['pausedRemainingSec'],
+    ),
+    v.forward(
+      v.check(
+        run => run.phase === 'finished' || run.cycleIndex < run.plan.cycles,
+      ),
+      ['cycleIndex'],
+    ),
   );

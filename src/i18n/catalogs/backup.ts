@@ -52,6 +52,7 @@ export const backup = defineCatalog({
       duplicateId:
         'Record {{position}} of {{list}} has the same id as an earlier one: “{{label}}”.',
       empty: 'This file is empty.',
+      format: ' It must look like {{example}}, in the years 1900 to 2100.',
       garbledText:
         'The text in this file was damaged by a wrong encoding. Import the original export instead.',
       invalidField: 'The field {{field}} is not valid.',
@@ -121,6 +122,7 @@ export const backup = defineCatalog({
       duplicateId:
         '{{list}} 第 {{position}} 条记录的 id 与前面的记录重复：“{{label}}”。',
       empty: '这个文件是空的。',
+      format: '格式应如 {{example}}，年份须在 1900 至 2100 之间。',
       garbledText: '文件中的文字因编码错误变成了乱码，请导入最初导出的文件。',
       invalidField: '字段 {{field}} 的内容无效。',
       invalidRecord:

@@ -94,28 +94,40 @@ export const replaceUserData = (data: UserData): SaveThunk<void> =>
     return createSuccess(undefined);
   });
 
+const wipeDeviceData =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { database, storageQueue }) =>
+    storageQueue.run(async () => {
+      await database.cleanUp();
+      await database.wipeDeviceData();
+      const entitlement = selectEntitlement(getState());
+      dispatch(deviceDataChanged({ ...DEFAULT_DEVICE_DATA, entitlement }));
+      dispatch(appStateChanged({ damagedCount: 0 }));
+    });
+
 /** Removes everything except the entitlement. */
 export const wipeAllData =
-  (): SaveThunk<void> => async (dispatch, getState, context) => {
-    const { database, services, storageQueue, refillQueue } = context;
+  (): SaveThunk<void> =>
+  async (dispatch, _, { services: { files, scheduler }, refillQueue }) => {
     dispatch(reminderStateChanged({ transientReminder: null }));
-    const replaced = await dispatch(replaceUserData(EMPTY_USER_DATA));
-    if (!replaced.ok) {
-      return replaced;
+    let result = await dispatch(replaceUserData(EMPTY_USER_DATA));
+    if (!result.ok) {
+      return result;
     }
-    try {
-      await refillQueue.run(() => services.scheduler.cancelAll());
-      await storageQueue.run(async () => {
-        await database.cleanUp();
-        await database.wipeDeviceData();
-        const entitlement = selectEntitlement(getState());
-        dispatch(deviceDataChanged({ ...DEFAULT_DEVICE_DATA, entitlement }));
-        dispatch(appStateChanged({ damagedCount: 0 }));
-      });
-      await services.files.deleteTemporaryFiles();
-      return replaced;
-    } catch {
+    // A failed step must not leave the data of the later steps on the device.
+    for (const runStep of [
+      () => refillQueue.run(() => scheduler.cancelAll()),
+      () => dispatch(wipeDeviceData()),
+      () => files.deleteTemporaryFiles(),
+    ]) {
+      try {
+        await runStep();
+      } catch {
+        result = createFailure({ code: 'storageFailed' });
+      }
+    }
+    if (!result.ok) {
       dispatch(logDiagnostic('storageWriteFailed'));
-      return createFailure({ code: 'storageFailed' });
     }
+    return result;
   };
