@@ -15,6 +15,12 @@ body,
   overflow: clip;
 }
 
+/* A phone keeps a covered screen laid out. With no layout, a list would mount every row. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #tools {
   font:
     13px/1.4 system-ui,
