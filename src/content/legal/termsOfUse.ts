@@ -48,7 +48,7 @@ The app is provided as it is, to the extent that the law allows. Nothing here li
 
 ## 免费使用
 
-免费版可以有 ${tasks} 个进行中的任务、${memoryItems} 个进行中的复习项和 ${specialPlans} 个工作休息计划，并可阅读前 ${essays} 篇古文。倒数日、日历、计算器和生活常识均免费。
+免费版可以有 ${tasks} 个进行中的任务、${memoryItems} 条进行中的记忆内容和 ${specialPlans} 个工作休息计划，并可阅读前 ${essays} 篇古文。倒数日、日历、计算器和生活常识均免费。
 
 ## VIP
 

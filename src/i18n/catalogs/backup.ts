@@ -77,7 +77,7 @@ export const backup = defineCatalog({
       '记录不会进入系统备份，也不会随换机工具迁移。换手机前请先导出，再到新手机上导入。',
     lists: {
       countdowns: '倒数日',
-      memoryItems: '复习项',
+      memoryItems: '记忆内容',
       specialPlans: '工作休息计划',
       specialSessions: '计时记录',
       tasks: '任务',
@@ -89,7 +89,7 @@ export const backup = defineCatalog({
       oversized: {
         title: '这份导出文件无法再导入',
         message:
-          '文件内容完整，但超过了 {{megabytes}} MB 的导入上限。请删除已完成的任务或复习项后重新导出。',
+          '文件内容完整，但超过了 {{megabytes}} MB 的导入上限。请删除已完成的任务或记忆内容后重新导出。',
       },
     },
     import: {

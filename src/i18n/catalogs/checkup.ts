@@ -94,7 +94,7 @@ export const checkup = defineCatalog({
       hints: {
         blocked: '请开启下方标出的设置。',
         complete: '能否送达，还取决于下方的设置。',
-        empty: '可以添加任务或复习项，也可以先发一条测试提醒。',
+        empty: '可以添加任务或记忆内容，也可以先发一条测试提醒。',
         failed: '每次打开寸晷都会重试。',
         partial: '手机能保存的提醒数量有限，请在此之前打开寸晷，以便继续排入。',
       },
