@@ -63,7 +63,7 @@ export const review = defineCatalog({
     editor: {
       newTitle: 'New review item',
       editTitle: 'Edit review item',
-      titlePlaceholder: 'What do you want to memorise?',
+      titlePlaceholder: 'What to memorise',
       notePlaceholder: 'The answer, or anything to check yourself against',
       essay: 'Linked to the essay {{title}}',
       start: 'Start',
