@@ -1,13 +1,12 @@
 import * as v from 'valibot';
 import { CountSchema, IsoDateSchema } from '../domain/schemas/fieldSchemas';
-import { createTimeZone } from '../domain/time/timeZone';
 import { type DeviceData, DIAGNOSTIC_CODES } from '../types/deviceData';
 
 export const DEFAULT_DEVICE_DATA: DeviceData = {
   deliveryLog: {
     coveredUntil: null,
     idsPastCoverage: [],
-    zoneId: null,
+    zone: null,
     failed: [],
     missed: [],
     dismissedUntil: 0,
@@ -26,16 +25,6 @@ const ReminderSummariesSchema = v.array(
   }),
 );
 
-const isKnownZoneId = (id: string): boolean => {
-  try {
-    return createTimeZone(id).id === id;
-  } catch {
-    return false;
-  }
-};
-
-const ZoneIdSchema = v.pipe(v.string(), v.check(isKnownZoneId));
-
 const SUN_CACHE_FIELDS = {
   date: IsoDateSchema,
   lat: v.number(),
@@ -48,7 +37,10 @@ export const DEVICE_SCHEMAS: {
   deliveryLog: v.object({
     coveredUntil: v.nullable(v.number()),
     idsPastCoverage: v.optional(v.array(v.string()), []),
-    zoneId: v.optional(v.nullable(ZoneIdSchema), null),
+    zone: v.optional(
+      v.nullable(v.object({ id: v.string(), offsetMs: v.number() })),
+      null,
+    ),
     failed: ReminderSummariesSchema,
     missed: ReminderSummariesSchema,
     dismissedUntil: v.number(),

@@ -1,9 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { selectIsVip } from '../redux/slices/deviceSlice';
 import type { SaveThunk } from '../redux/thunks/commitChange';
 import type { FieldErrors } from '../types/fieldError';
-import { isSameJson } from '../utils/isSameJson';
 import { useAppSelector } from './useAppStore';
 import { useChangeRunner } from './useChangeRunner';
 
@@ -61,7 +61,7 @@ export const useEditor = <Draft>(
   return {
     draft,
     errors,
-    isDirty: !isSameJson(draft, initialDraft),
+    isDirty: !isEqual(draft, initialDraft),
     isSaved: status === 'saved',
     updateDraft,
     saveDraft,

@@ -102,7 +102,7 @@ export type DeliveryLog = {
   /** The reminders at or after `coveredUntil` that are scheduled nevertheless. */
   idsPastCoverage: string[];
   /** The zone that the pending reminders were planned in. Null when there are none. */
-  zoneId: string | null;
+  zone: { id: string; offsetMs: number } | null;
   /** Reminders that the system refused to schedule. */
   failed: ReminderSummary[];
   missed: ReminderSummary[];

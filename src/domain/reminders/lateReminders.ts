@@ -9,8 +9,8 @@ const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 /** With the app open, a reminder is reported as soon as it is this late. */
 const FOREGROUND_DELAY_MS = MINUTE_MS;
 
-/** Reported reminders are probably dead, so only this many keep a slot. */
-const MAX_KEPT_UNDELIVERED_COUNT = 4;
+/** Reported reminders may be dead, so they keep at most half of the slots. */
+const MAX_KEPT_UNDELIVERED_COUNT = 30;
 
 /** What the system lists as pending at the start of a refill. */
 export type PendingSnapshot = {

@@ -6,8 +6,6 @@ import type {
 } from '../../types/reminder';
 import type { Instant, TimeContext } from '../../types/time';
 import { followsWallClock } from '../tasks/occurrences';
-import { createTimeZone } from '../time/timeZone';
-import { toInstant, toWallTime } from '../time/wallTime';
 import { LOG_LIMITS } from '../validation/limits';
 import { getReminderId, hasReminderKind } from './reminderId';
 
@@ -50,22 +48,20 @@ const followsZone = (reminder: SourceReminder): boolean => {
 export const listSkippedReminders = (
   sources: ReminderSource[],
   listed: ReminderSummary[],
-  previousZoneId: string | null,
+  previousZone: DeliveryLog['zone'],
   { now, zone }: TimeContext,
 ): SourceReminder[] => {
-  if (previousZoneId === null || previousZoneId === zone.id) {
+  if (previousZone === null || previousZone.id === zone.id) {
     return [];
   }
-  const previousZone = createTimeZone(previousZoneId);
+  const skippedMs = zone.getOffsetMs(now) - previousZone.offsetMs;
   const skippedTimes = new Set(
     listed
-      .filter(({ fireAt }) => fireAt > now)
-      .map(({ fireAt }) => toInstant(toWallTime(fireAt, previousZone), zone))
-      .filter(shiftedAt => shiftedAt <= now),
+      .filter(({ fireAt }) => fireAt > now && fireAt <= now + skippedMs)
+      .map(({ fireAt }) => fireAt - skippedMs),
   );
-  const shiftedNow = toInstant(toWallTime(now, previousZone), zone);
   return sources
-    .flatMap(source => source(shiftedNow) ?? [])
+    .flatMap(source => source(now - skippedMs) ?? [])
     .filter(
       reminder => skippedTimes.has(reminder.fireAt) && followsZone(reminder),
     );

@@ -5,13 +5,8 @@ import type {
   SourceReminder,
 } from '../../types/reminder';
 import type { Instant, TimeContext } from '../../types/time';
-import type { LaunchData } from '../../types/userData';
-import { listTaskSources } from '../tasks/taskReminders';
-import { listCountdownSources, listHolidaySources } from './dateSources';
 import { DIGEST_COUNT, planDigests } from './digests';
-import { listPhaseSources } from './phaseSources';
 import { compareReminders } from './reminderOrder';
-import { listReviewSources } from './reviewSources';
 
 /** The most pending notifications that the system keeps. */
 export const SYSTEM_SLOT_COUNT = 64;
@@ -27,23 +22,6 @@ export type ReminderPlan = {
 };
 
 type Cursor = { source: ReminderSource; reminder: SourceReminder };
-
-export const listReminderSources = (
-  data: LaunchData,
-  time: TimeContext,
-): ReminderSource[] => {
-  const sources = listReviewSources(data, time).concat(
-    listPhaseSources(data.activeSession, time.zone),
-    listHolidaySources(data.settings, time.zone),
-  );
-  for (const task of data.tasks) {
-    sources.push(...listTaskSources(task, time.zone));
-  }
-  for (const countdown of data.countdowns) {
-    sources.push(...listCountdownSources(countdown, time.zone));
-  }
-  return sources;
-};
 
 /**
  * Picks the nearest reminders for `slotCount` slots. When any is omitted, it

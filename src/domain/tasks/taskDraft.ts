@@ -1,8 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import type { FieldErrors } from '../../types/fieldError';
 import type { Result } from '../../types/result';
 import type { OccurrenceEntry, Task } from '../../types/task';
 import type { Instant, TimeContext, TimeZone } from '../../types/time';
-import { isSameJson } from '../../utils/isSameJson';
 import { createFailure, createSuccess } from '../../utils/result';
 import {
   hasFieldErrors,
@@ -72,7 +72,7 @@ const applySchedule = (
 ): Result<Task, FieldErrors> => {
   if (
     existing &&
-    isSameJson(scheduleDraft, toScheduleDraft(existing, time.zone))
+    isEqual(scheduleDraft, toScheduleDraft(existing, time.zone))
   ) {
     return createSuccess({
       ...setTaskEnabled(existing, fields.enabled, time.now),

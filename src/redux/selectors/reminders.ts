@@ -1,10 +1,30 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  createReminderRequest,
-  createSchedulerLabels,
-} from '../../notifications/reminderRequest';
-import type { PlannedReminder } from '../../types/reminder';
+  listCountdownSources,
+  listHolidaySources,
+} from '../../domain/reminders/dateSources';
+import { listPhaseSources } from '../../domain/reminders/phaseSources';
+import {
+  listDueTimes,
+  listExtraReviewSources,
+  listOverdueSources,
+  listReviewSources,
+} from '../../domain/reminders/reviewSources';
+import { createSingleSource } from '../../domain/reminders/singleSource';
+import { listTaskSources } from '../../domain/tasks/taskReminders';
+import { createSchedulerLabels } from '../../notifications/reminderRequest';
+import { createRequestBuilder } from '../../notifications/requestBuilder';
+import type { ReminderSource } from '../../types/reminder';
+import type { Instant } from '../../types/time';
+import { selectZone } from '../slices/clockSlice';
+import {
+  selectCountdowns,
+  selectMemoryItems,
+  selectTasks,
+} from '../slices/recordSlices';
+import { selectActiveSession } from '../slices/sessionsSlice';
 import { selectSettings } from '../slices/settingsSlice';
+import type { RootState } from '../types';
 import { selectLocalizer } from './localizer';
 
 export const selectSchedulerLabels = createSelector(
@@ -14,6 +34,37 @@ export const selectSchedulerLabels = createSelector(
 
 export const selectRequestBuilder = createSelector(
   [selectSettings, selectLocalizer],
-  (settings, localizer) => (reminder: PlannedReminder) =>
-    createReminderRequest(reminder, settings, localizer),
+  createRequestBuilder,
 );
+
+/** One selector per kind of record, so an edit rebuilds only the sources of its kind. */
+const SOURCE_SELECTORS: ((state: RootState) => ReminderSource[])[] = [
+  createSelector([selectTasks, selectZone], (tasks, zone) =>
+    tasks.flatMap(task => listTaskSources(task, zone)),
+  ),
+  createSelector([selectCountdowns, selectZone], (countdowns, zone) =>
+    countdowns.flatMap(countdown => listCountdownSources(countdown, zone)),
+  ),
+  createSelector([selectMemoryItems], listReviewSources),
+  createSelector(
+    [selectMemoryItems, selectCountdowns, selectZone],
+    listExtraReviewSources,
+  ),
+  createSelector([selectActiveSession, selectZone], listPhaseSources),
+  createSelector([selectSettings, selectZone], listHolidaySources),
+];
+
+const selectDueTimes = createSelector([selectMemoryItems], listDueTimes);
+
+/** Every series of reminders that the records and settings call for. */
+export const selectReminderSources = (
+  state: RootState,
+  now: Instant,
+): ReminderSource[] => {
+  const time = { now, zone: selectZone(state) };
+  const { transientReminder } = state.reminders;
+  return listOverdueSources(selectDueTimes(state), state.settings, time).concat(
+    transientReminder ? createSingleSource(transientReminder) : [],
+    ...SOURCE_SELECTORS.map(selectSources => selectSources(state)),
+  );
+};

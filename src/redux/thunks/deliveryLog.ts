@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   listUndeliveredReminders,
   type PendingSnapshot,
@@ -13,7 +14,6 @@ import type {
   ReminderSource,
   ReminderSummary,
 } from '../../types/reminder';
-import { isSameJson } from '../../utils/isSameJson';
 import { selectRequestBuilder } from '../selectors/reminders';
 import { selectZone } from '../slices/clockSlice';
 import { deviceDataChanged, selectDeliveryLog } from '../slices/deviceSlice';
@@ -29,12 +29,10 @@ export const updateDeliveryLog =
   async (dispatch, getState) => {
     const previous = selectDeliveryLog(getState());
     const log = { ...previous, ...changes };
-    if (isSameJson(log, previous)) {
+    if (isEqual(log, previous)) {
       return;
     }
-    if (
-      isSameJson([log.failed, log.missed], [previous.failed, previous.missed])
-    ) {
+    if (isEqual([log.failed, log.missed], [previous.failed, previous.missed])) {
       dispatch(deviceDataChanged({ deliveryLog: log }));
     } else {
       await dispatch(saveDeviceValue('deliveryLog', log));
@@ -57,7 +55,7 @@ export const logMissedReminders =
     const previous = selectDeliveryLog(state);
     const unscheduled = [
       ...listUncoveredReminders(sources, previous, now),
-      ...listSkippedReminders(sources, listed, previous.zoneId, time),
+      ...listSkippedReminders(sources, listed, previous.zone, time),
     ];
     const additions = [
       ...listUndeliveredReminders(snapshot),

@@ -3,7 +3,6 @@ import {
   type PendingSnapshot,
 } from '../../domain/reminders/lateReminders';
 import {
-  listReminderSources,
   planReminders,
   SYSTEM_SLOT_COUNT,
 } from '../../domain/reminders/planReminders';
@@ -17,9 +16,9 @@ import {
 import type { ReminderRequest } from '../../services/reminders/ReminderScheduler';
 import type { ReminderSource } from '../../types/reminder';
 import type { SerialQueue } from '../../utils/serialQueue';
-import { selectLaunchData } from '../selectors/launchData';
 import { selectLocalizer } from '../selectors/localizer';
 import {
+  selectReminderSources,
   selectRequestBuilder,
   selectSchedulerLabels,
 } from '../selectors/reminders';
@@ -100,7 +99,10 @@ const writeReminders =
         idsPastCoverage: requests
           .filter(({ fireAt }) => fireAt >= (coveredUntil ?? Infinity))
           .map(({ id }) => id),
-        zoneId: requests.length > 0 ? zone.id : null,
+        zone:
+          requests.length > 0
+            ? { id: zone.id, offsetMs: zone.getOffsetMs(snapshot.now) }
+            : null,
         failed: refused.map(({ id, title, fireAt }) => ({ id, title, fireAt })),
       }),
     );
@@ -130,14 +132,7 @@ const runRefill =
     // A stored clock reading would recompute every list on screen.
     const now = services.clock.getNow();
     const snapshot = { listed, now, isForeground: selectIsForeground(state) };
-    const { transientReminder, deliverySettings } = state.reminders;
-    const sources = listReminderSources(selectLaunchData(state), {
-      now,
-      zone: selectZone(state),
-    });
-    if (transientReminder) {
-      sources.push(createSingleSource(transientReminder));
-    }
+    const sources = selectReminderSources(state, now);
 
     // Logged first, because the refill cancels the evidence.
     const newlyMissed = await dispatch(logMissedReminders(snapshot, sources));
@@ -152,7 +147,8 @@ const runRefill =
     if (reminderWriter.hasFailed) {
       dispatch(logDiagnostic('scheduleFailed'));
     }
-    const blockedStyles = deliverySettings?.blockedAlertStyles ?? [];
+    const blockedStyles =
+      state.reminders.deliverySettings?.blockedAlertStyles ?? [];
     dispatch(
       reminderStateChanged({
         plannedCount: requests.length,

@@ -1,8 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { calculateSunTimes } from '../../domain/sun/sunTimes';
 import { withTimeout } from '../../services/clock/withTimeout';
 import type { LocationPermission } from '../../services/location/LocationService';
 import type { Coordinates } from '../../types/sunTimes';
-import { isSameJson } from '../../utils/isSameJson';
 import { selectToday, selectZone } from '../slices/clockSlice';
 import { selectSunTimes } from '../slices/deviceSlice';
 import { selectSettings } from '../slices/settingsSlice';
@@ -19,7 +19,7 @@ const cacheSunTimes =
       selectToday(state),
       selectZone(state),
     );
-    if (!isSameJson(sunTimes, selectSunTimes(state))) {
+    if (!isEqual(sunTimes, selectSunTimes(state))) {
       dispatch(saveDeviceValue('sunTimes', sunTimes));
     }
   };

@@ -1,4 +1,4 @@
-import { shallowEqual } from 'react-redux';
+import isEqual from 'fast-deep-equal';
 import { SYSTEM_SLOT_COUNT } from '../../domain/reminders/planReminders';
 import { hasReminderKind } from '../../domain/reminders/reminderId';
 import { SECOND_MS } from '../../domain/time/units';
@@ -102,7 +102,7 @@ export class ReminderWriter {
   }
 
   async setLiveCountdown(countdown: LiveCountdown | null): Promise<void> {
-    if (!shallowEqual(countdown, this.sentLiveCountdown)) {
+    if (!isEqual(countdown, this.sentLiveCountdown)) {
       await this.scheduler.setLiveCountdown(countdown);
       this.sentLiveCountdown = countdown;
     }
@@ -140,7 +140,7 @@ export class ReminderWriter {
   private isUpToDate(request: ReminderRequest): boolean {
     return (
       this.pendingIds.has(request.id) &&
-      (shallowEqual(request, this.sentRequests.get(request.id)) ||
+      (isEqual(request, this.sentRequests.get(request.id)) ||
         request.fireAt - this.clock.getNow() < REPLACEMENT_CUTOFF_MS)
     );
   }

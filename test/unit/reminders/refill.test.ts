@@ -158,7 +158,7 @@ describe('a launch', () => {
     expect(schedule).not.toHaveBeenCalled();
   });
 
-  test('frees the slots of an hour of dead alarms', async () => {
+  test('frees half of the slots when dead alarms hold them all', async () => {
     const tasks = ['a', 'b', 'c', 'd', 'e'].map(id =>
       createFiveMinuteTask({ id }),
     );
@@ -167,7 +167,7 @@ describe('a launch', () => {
     app.phone.scheduler.dropAlarms();
     await app.advanceTo('2027-01-07 09:02');
     await app.open();
-    expect(app.phone.scheduler.alarmTimes.size).toBe(57);
+    expect(app.phone.scheduler.alarmTimes.size).toBe(31);
   });
 });
 
