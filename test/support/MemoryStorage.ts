@@ -7,6 +7,8 @@ export class MemoryStorage implements KeyValueStore {
   /** These hooks run before each call. Throwing in one fails the call. */
   beforeRead: () => void = () => {};
   beforeWrite: () => void = () => {};
+  /** A write fails if the values would exceed this many characters. Removals still work. */
+  capacity = Infinity;
 
   async getAllKeys() {
     this.beforeRead();
@@ -22,6 +24,9 @@ export class MemoryStorage implements KeyValueStore {
 
   async setMany(entries: Record<string, string>) {
     this.beforeWrite();
+    if (this.capacity < Infinity && this.measureSize(entries) > this.capacity) {
+      throw new Error(`Write exceeds the capacity of ${this.capacity}`);
+    }
     for (const [key, value] of Object.entries(entries)) {
       this.values.set(key, value);
       this.writtenKeys.push(key);
@@ -34,6 +39,12 @@ export class MemoryStorage implements KeyValueStore {
       this.values.delete(key);
       this.writtenKeys.push(key);
     }
+  }
+
+  /** The number of stored characters once `entries` are written. */
+  measureSize(entries: Record<string, string> = {}) {
+    const values = { ...Object.fromEntries(this.values), ...entries };
+    return Object.values(values).join('').length;
   }
 
   failReads() {
@@ -49,6 +60,7 @@ export class MemoryStorage implements KeyValueStore {
   }
 
   clearFailures() {
+    this.capacity = Infinity;
     this.beforeRead = () => {};
     this.beforeWrite = () => {};
   }
