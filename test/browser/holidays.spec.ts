@@ -90,8 +90,8 @@ test('a festival added as a countdown marks its day', async ({ app, page }) => {
 
 test('each notice switch schedules its reminders', async ({ app, page }) => {
   await app.open('/tools/holidays');
-  await page.getByRole('switch', { name: /make-up/i }).check();
-  await page.getByRole('switch', { name: /toll/i }).check();
+  await page.getByRole('switch', { name: /make-up/i }).click();
+  await page.getByRole('switch', { name: /toll/i }).click();
   const pending = await app.preview.pending();
   expect(pending.slice(0, 3).map(({ fireAt }) => new Date(fireAt))).toEqual([
     new Date('2027-01-30T20:00:00+08:00'),

@@ -23,7 +23,7 @@ test("shows the day's calendar and the next holiday", async ({ app }) => {
   ]) {
     await expect(app.getText(text)).toBeVisible();
   }
-  await app.pressButton(/^Spring Festival holiday in 29 days/);
+  await app.pressButton(/^Spring Festival break in 29 days/);
   await expect(app.getText('Fri, Feb 5, 2027')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import type { DayRange } from '../../types/holiday';
 import type { DayNumber } from '../../types/time';
+import { listIntegers } from '../../utils/numbers';
 import { containsDay, countDays, listDays } from '../calendar/dayRange';
 import { isWorkingDay, PUBLISHED_RANGE } from '../calendar/holidays';
 
@@ -39,7 +40,7 @@ export const findLongestBreaks = (
   leaveDayCount: number,
   today: DayNumber,
 ): LeavePlan[] => {
-  const breaks = Array.from({ length: leaveDayCount + 1 }, (_, afterCount) => ({
+  const breaks = listIntegers(0, leaveDayCount).map(afterCount => ({
     start: extendBreak(period.start, -1, leaveDayCount - afterCount, today),
     end: extendBreak(period.end, 1, afterCount, today),
   }));

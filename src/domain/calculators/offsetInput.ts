@@ -6,7 +6,7 @@ import { parseInteger } from '../validation/fields';
 export const OFFSET_DIRECTIONS = ['after', 'before'] as const;
 
 /** The sign is a separate choice, because a phone's number pad has no minus. */
-export type OffsetInput = {
+type OffsetInput = {
   amountText: string;
   direction: (typeof OFFSET_DIRECTIONS)[number];
 };

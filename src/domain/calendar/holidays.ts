@@ -12,7 +12,7 @@ import { containsDay, listDays } from './dayRange';
 import { HOLIDAY_PERIODS } from './generated/holidayPeriods';
 import { TOLL_FREE_PERIODS } from './generated/tollFreePeriods';
 
-export type MakeUpDay = { day: DayNumber; holidays: HolidayId[] };
+type MakeUpDay = { day: DayNumber; holidays: HolidayId[] };
 
 const NEAR_MAKE_UP_DAY_COUNT = 7;
 

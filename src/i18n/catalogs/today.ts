@@ -7,8 +7,8 @@ export const today = defineCatalog({
     holidayLength_other: '{{count}} days off',
     lunarYear: 'Lunar year',
     status: 'Schedule',
-    nextHoliday: '{{name}} holiday {{distance}}',
-    currentHoliday: '{{name}} holiday: day {{position}} of {{total}}',
+    nextHoliday: '{{name}} break {{distance}}',
+    currentHoliday: '{{name}} break: day {{position}} of {{total}}',
     makeUpNotice: '{{date}} is a make-up workday for {{name}}',
     sun: {
       enable: 'Enable location for sunrise/sunset',

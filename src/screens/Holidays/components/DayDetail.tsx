@@ -40,11 +40,6 @@ export const DayDetail = ({ day, entries }: Props) => {
     holidayPeriod?.holidays ?? [],
     localizer,
   );
-  const datePhrases = [
-    lunarDate && formatLabelledLunarDate(lunarDate, localizer),
-    lunarDate && formatLunarYearName(lunarDate.year, localizer),
-    formatDayDistance(day, localizer),
-  ];
   const statusPhrases = [
     !occasionNames.includes(holidayName) && holidayName,
     formatDayStatus(calendarDay, localizer),
@@ -54,12 +49,19 @@ export const DayDetail = ({ day, entries }: Props) => {
     <>
       <Card>
         <Column gap="none">
-          <AppText role="heading" variant="section">
-            {localizer.formatDay(day, 'dateWithWeekday')}
-          </AppText>
-          <AppText color="muted">
-            {datePhrases.filter(Boolean).join(' · ')}
-          </AppText>
+          <Row wraps>
+            <AppText role="heading" variant="section">
+              {localizer.formatDay(day, 'dateWithWeekday')}
+            </AppText>
+            <AppText variant="label" color="primary">
+              {formatDayDistance(day, localizer)}
+            </AppText>
+          </Row>
+          {lunarDate && (
+            <AppText color="muted">
+              {`${formatLabelledLunarDate(lunarDate, localizer)} · ${formatLunarYearName(lunarDate.year, localizer)}`}
+            </AppText>
+          )}
         </Column>
         <Row wraps>
           <Pill

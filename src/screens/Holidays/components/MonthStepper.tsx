@@ -11,11 +11,16 @@ import { containsDay } from '../../../domain/calendar/dayRange';
 import { GRID_RANGE, type YearMonth } from '../../../domain/calendar/monthGrid';
 import { toDateParts } from '../../../domain/time/dayNumber';
 import { addMonths } from '../../../domain/time/months';
+import { useAppWidth } from '../../../hooks/useAppWidth';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { useStyles } from '../../../hooks/useStyles';
+import { useTheme } from '../../../hooks/useTheme';
 import type { DayNumber } from '../../../types/time';
 import { MonthPickerDialog } from './MonthPickerDialog';
 import { createStyles } from './MonthStepper.styles';
+
+/** At text size M. Below it, a large title would wrap beside the buttons. */
+const LARGE_TITLE_MIN_WIDTH = 340;
 
 type Props = {
   selectedDay: DayNumber;
@@ -33,6 +38,7 @@ export const MonthStepper = ({
   const styles = useStyles(createStyles);
   const { t, today, formatDay } = useLocalizer();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useAppWidth() / useTheme().textScale < LARGE_TITLE_MIN_WIDTH;
   const date = toDateParts(selectedDay);
   const title = t('calendar.grid.monthTitle', {
     year: date.year,
@@ -51,7 +57,11 @@ export const MonthStepper = ({
         style={styles.monthButton}
         onPress={() => setIsPickerOpen(true)}
       >
-        <AppText aria-live="polite" variant="figure" color="onFill">
+        <AppText
+          aria-live="polite"
+          variant={isNarrow ? 'row' : 'figure'}
+          color="onFill"
+        >
           {title}
         </AppText>
         <Icon icon={ChevronDown} color="onFill" />

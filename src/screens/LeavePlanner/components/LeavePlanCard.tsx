@@ -35,17 +35,19 @@ export const LeavePlanCard = ({ period, leaveDayCount }: Props) => {
 
   return (
     <Card role="group" aria-label={name}>
-      <Row>
-        <Column gap="none" fills>
-          <AppText role="heading" variant="section">
-            {name}
+      <Column gap="none">
+        <Row>
+          <Column fills>
+            <AppText role="heading" variant="section">
+              {name}
+            </AppText>
+          </Column>
+          <AppText variant="title" color="primary">
+            {t('calculators.leave.breakLength', { count: countDays(plan) })}
           </AppText>
-          <AppText color="muted">{formatDayRange(plan, localizer)}</AppText>
-        </Column>
-        <AppText variant="title" color="primary">
-          {t('calculators.leave.breakLength', { count: countDays(plan) })}
-        </AppText>
-      </Row>
+        </Row>
+        <AppText color="muted">{formatDayRange(plan, localizer)}</AppText>
+      </Column>
       <DayStrip plan={plan} />
       {plans.length > 1 && (
         <Stepper
