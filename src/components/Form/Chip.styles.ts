@@ -11,6 +11,7 @@ export const createStyles = ({ colors }: Theme) =>
       gap: SPACING.sm,
       maxWidth: '100%',
       paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.xs,
       borderWidth: CONTROL_BORDER_WIDTH,
       borderRadius: RADIUS.chip,
       borderColor: colors.border,

@@ -10,6 +10,7 @@ type Props = PageFrameProps & HeroProps & { children: ReactNode };
 export const Page = ({ children, ...props }: Props) => (
   <PageFrame {...props}>
     <ScrollView
+      tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.addAction ? styles.aboveFab : styles.end}

@@ -1,9 +1,7 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
-import { Page } from '../../../components/Page/Page';
+import { RecordPage } from '../../../components/Page/RecordPage';
 import { AppText } from '../../../components/Text/AppText';
 import { getReviewStatus } from '../../../domain/review/reviewStatus';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -25,21 +23,13 @@ export const ReviewDetail = ({ item, onBack, onDeleted }: Props) => {
   const actions = useReviewActions(item.id);
   const status = getReviewStatus(item, useAppSelector(selectReviewContext));
 
-  const handleDelete = async () => {
-    if ((await actions.deleteItem()).ok) {
-      onDeleted();
-    }
-  };
-
   return (
-    <Page
+    <RecordPage
       title={t('review.detail.title')}
       onBack={onBack}
-      action={{
-        icon: Pencil,
-        label: t('common.edit'),
-        onPress: actions.openEditor,
-      }}
+      onEdit={actions.openEditor}
+      onDelete={actions.deleteItem}
+      onDeleted={onDeleted}
     >
       <Card>
         <AppText variant="title" selectable>
@@ -67,12 +57,6 @@ export const ReviewDetail = ({ item, onBack, onDeleted }: Props) => {
       )}
       <StageTimeline item={item} />
       {item.history.length > 0 && <HistoryCard history={item.history} />}
-      <Button
-        label={t('common.delete')}
-        icon={Trash}
-        variant="dangerOutlined"
-        onPress={handleDelete}
-      />
-    </Page>
+    </RecordPage>
   );
 };

@@ -1,11 +1,9 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
 import { Column } from '../../../components/Layout/Flex';
-import { Page } from '../../../components/Page/Page';
+import { RecordPage } from '../../../components/Page/RecordPage';
 import { AppText } from '../../../components/Text/AppText';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { usePlanActions } from '../../../hooks/usePlanActions';
@@ -26,21 +24,13 @@ export const PlanDetail = ({
   const openRun = () => onSelect(RUN_ID);
   const actions = usePlanActions(plan, openRun);
 
-  const handleDelete = async () => {
-    if ((await actions.deletePlan()).ok) {
-      onClose();
-    }
-  };
-
   return (
-    <Page
+    <RecordPage
       title={t('special.plans.detailTitle')}
       onBack={onBack}
-      action={{
-        icon: Pencil,
-        label: t('common.edit'),
-        onPress: actions.openEditor,
-      }}
+      onEdit={actions.openEditor}
+      onDelete={actions.deletePlan}
+      onDeleted={onClose}
     >
       <Card>
         <Column gap="xs">
@@ -65,13 +55,6 @@ export const PlanDetail = ({
           onPress={actions.startPlan}
         />
       )}
-      <Button
-        label={t('common.delete')}
-        icon={Trash}
-        variant="dangerOutlined"
-        ignoresDoubleTap
-        onPress={handleDelete}
-      />
-    </Page>
+    </RecordPage>
   );
 };

@@ -1,12 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
 import { SwitchRow } from '../../../components/Form/SwitchRow';
 import { Row } from '../../../components/Layout/Flex';
-import { Page } from '../../../components/Page/Page';
+import { RecordPage } from '../../../components/Page/RecordPage';
 import { Pill } from '../../../components/Status/Pill';
 import { TASK_TONES } from '../../../components/Task/taskTones';
 import { AppText } from '../../../components/Text/AppText';
@@ -33,21 +31,13 @@ export const TaskDetail = ({ task, onBack, onDeleted }: Props) => {
   const isDone = status.kind === 'done';
   const isRepeat = task.mode !== 'once';
 
-  const handleDelete = async () => {
-    if ((await actions.deleteTask()).ok) {
-      onDeleted();
-    }
-  };
-
   return (
-    <Page
+    <RecordPage
       title={t('tasks.detail.title')}
       onBack={onBack}
-      action={{
-        icon: Pencil,
-        label: t('common.edit'),
-        onPress: actions.openEditor,
-      }}
+      onEdit={actions.openEditor}
+      onDelete={actions.deleteTask}
+      onDeleted={onDeleted}
     >
       <Card>
         <AppText variant="title" selectable>
@@ -95,12 +85,6 @@ export const TaskDetail = ({ task, onBack, onDeleted }: Props) => {
           onPress={actions.completeTask}
         />
       )}
-      <Button
-        label={t('common.delete')}
-        icon={Trash}
-        variant="dangerOutlined"
-        onPress={handleDelete}
-      />
-    </Page>
+    </RecordPage>
   );
 };
