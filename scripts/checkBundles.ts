@@ -1,3 +1,4 @@
+import { findUnlistedComponents } from './licences/findUnlistedComponents';
 import {
   reportAssertions,
   requireEqual,
@@ -24,6 +25,11 @@ const assertions = PLATFORMS.flatMap(platform => {
     requireEqual(
       `The development modules in the ${platform} bundle`,
       modulePaths.filter(name => DEVELOPMENT_MODULE_PATTERN.test(name)),
+      [],
+    ),
+    requireEqual(
+      `The packages in the ${platform} bundle that the licence page omits`,
+      findUnlistedComponents(modulePaths),
       [],
     ),
     requireThat(
