@@ -7,7 +7,7 @@ import { getReminderId, hasReminderKind } from './reminderId';
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 /** With the app open, a reminder is reported as soon as it is this late. */
-const FOREGROUND_DELAY_MS = MINUTE_MS;
+export const FOREGROUND_DELAY_MS = MINUTE_MS;
 
 /** Reported reminders may be dead, so they keep at most half of the slots. */
 const MAX_KEPT_UNDELIVERED_COUNT = 30;

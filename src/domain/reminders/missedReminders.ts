@@ -18,13 +18,27 @@ export const isReportable = ({ id }: ReminderSummary): boolean =>
     'overdueReviews',
   ]);
 
+/** True when a later refill moved the coverage notice but could not store the log. */
+const isOutdated = (
+  { coveredUntil, failed }: DeliveryLog,
+  listed: ReminderSummary[],
+): boolean =>
+  failed.length === 0 &&
+  listed.some(
+    ({ id, fireAt }) =>
+      fireAt > (coveredUntil ?? Infinity) &&
+      hasReminderKind(id, ['coverageEnd']),
+  );
+
 /** The first reminder of each source that fell due without a slot. */
 export const listUncoveredReminders = (
   sources: ReminderSource[],
-  { coveredUntil, idsPastCoverage }: DeliveryLog,
+  listed: ReminderSummary[],
+  log: DeliveryLog,
   now: Instant,
 ): SourceReminder[] => {
-  if (coveredUntil === null || coveredUntil > now) {
+  const { coveredUntil, idsPastCoverage } = log;
+  if (coveredUntil === null || coveredUntil > now || isOutdated(log, listed)) {
     return [];
   }
   return sources.flatMap(source => {
@@ -74,7 +88,7 @@ const compareNewestFirst = (first: ReminderSummary, second: ReminderSummary) =>
   second.fireAt - first.fireAt;
 
 /**
- * Adds to the missed list. It keeps the latest entry per title and drops
+ * Adds to the missed list. It keeps the earliest entry per title and drops
  * reviews first, so neither a frequent repeat nor a backlog displaces a task.
  * Times after `now` were recorded before the clock was set back.
  */
@@ -84,13 +98,13 @@ export const addMissedReminders = (
   now: Instant,
 ): DeliveryLog => {
   const dismissedUntil = Math.min(log.dismissedUntil, now);
-  const oldestFirst = [...log.missed, ...additions]
+  const newestFirst = [...log.missed, ...additions]
     .filter(({ fireAt }) => fireAt > dismissedUntil && fireAt <= now)
-    .sort((first, second) => first.fireAt - second.fireAt);
-  const latestByTitle = new Map(
-    oldestFirst.map(({ id, title, fireAt }) => [title, { id, title, fireAt }]),
+    .sort(compareNewestFirst);
+  const earliestByTitle = new Map(
+    newestFirst.map(({ id, title, fireAt }) => [title, { id, title, fireAt }]),
   );
-  const missed = Array.from(latestByTitle.values())
+  const missed = Array.from(earliestByTitle.values())
     .sort(
       (first, second) =>
         getRetentionRank(first) - getRetentionRank(second) ||

@@ -1,8 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   listCountdownSources,
   listHolidaySources,
 } from '../../domain/reminders/dateSources';
+import { memoizeSource } from '../../domain/reminders/memoizeSource';
 import { listPhaseSources } from '../../domain/reminders/phaseSources';
 import {
   listDueTimes,
@@ -15,7 +16,8 @@ import { listTaskSources } from '../../domain/tasks/taskReminders';
 import { createSchedulerLabels } from '../../notifications/reminderRequest';
 import { createRequestBuilder } from '../../notifications/requestBuilder';
 import type { ReminderSource } from '../../types/reminder';
-import type { Instant } from '../../types/time';
+import type { Task } from '../../types/task';
+import type { Instant, TimeZone } from '../../types/time';
 import { selectZone } from '../slices/clockSlice';
 import {
   selectCountdowns,
@@ -37,10 +39,15 @@ export const selectRequestBuilder = createSelector(
   createRequestBuilder,
 );
 
+/** Finding a task's next reminder scans its log, so unchanged tasks keep their answer. */
+const getTaskSources = weakMapMemoize((task: Task, zone: TimeZone) =>
+  listTaskSources(task, zone).map(memoizeSource),
+);
+
 /** One selector per kind of record, so an edit rebuilds only the sources of its kind. */
 const SOURCE_SELECTORS: ((state: RootState) => ReminderSource[])[] = [
   createSelector([selectTasks, selectZone], (tasks, zone) =>
-    tasks.flatMap(task => listTaskSources(task, zone)),
+    tasks.flatMap(task => getTaskSources(task, zone)),
   ),
   createSelector([selectCountdowns, selectZone], (countdowns, zone) =>
     countdowns.flatMap(countdown => listCountdownSources(countdown, zone)),

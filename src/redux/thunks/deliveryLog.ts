@@ -9,11 +9,7 @@ import {
   listSkippedReminders,
   listUncoveredReminders,
 } from '../../domain/reminders/missedReminders';
-import type {
-  DeliveryLog,
-  ReminderSource,
-  ReminderSummary,
-} from '../../types/reminder';
+import type { DeliveryLog, ReminderSource } from '../../types/reminder';
 import { selectRequestBuilder } from '../selectors/reminders';
 import { selectZone } from '../slices/clockSlice';
 import { deviceDataChanged, selectDeliveryLog } from '../slices/deviceSlice';
@@ -41,35 +37,42 @@ export const updateDeliveryLog =
 
 /**
  * Logs the reminders that fell due without an alarm: dropped, refused, over
- * the cap or skipped by travel. Resolves to those that were not logged before.
+ * the cap or skipped by travel. Resolves to the titles of those that no
+ * coverage notice has announced.
  */
 export const logMissedReminders =
   (
     snapshot: PendingSnapshot,
     sources: ReminderSource[],
-  ): AppThunk<Promise<ReminderSummary[]>> =>
+  ): AppThunk<Promise<string[]>> =>
   async (dispatch, getState) => {
     const state = getState();
     const { listed, now } = snapshot;
     const time = { now, zone: selectZone(state) };
     const previous = selectDeliveryLog(state);
-    const unscheduled = [
-      ...listUncoveredReminders(sources, previous, now),
-      ...listSkippedReminders(sources, listed, previous.zone, time),
-    ];
-    const additions = [
+    const buildRequest = selectRequestBuilder(state);
+    const unannounced = [
       ...listUndeliveredReminders(snapshot),
+      ...listSkippedReminders(sources, listed, previous.zone, time).map(
+        buildRequest,
+      ),
+    ].filter(isReportable);
+    const announced = [
       ...previous.failed,
-      ...unscheduled.map(selectRequestBuilder(state)),
-    ];
+      ...listUncoveredReminders(sources, listed, previous, now).map(
+        buildRequest,
+      ),
+    ].filter(isReportable);
     const log = addMissedReminders(
       previous,
-      additions.filter(isReportable),
+      [...unannounced, ...announced],
       now,
     );
     await dispatch(updateDeliveryLog(log));
-    const previousIds = new Set(previous.missed.map(({ id }) => id));
-    return log.missed.filter(({ id }) => !previousIds.has(id));
+    const titles = unannounced
+      .filter(({ fireAt }) => fireAt > log.dismissedUntil)
+      .map(({ title }) => title);
+    return Array.from(new Set(titles));
   };
 
 /** A reminder that arrives after it was reported was only late. */

@@ -135,9 +135,13 @@ const runRefill =
     const sources = selectReminderSources(state, now);
 
     // Logged first, because the refill cancels the evidence.
-    const newlyMissed = await dispatch(logMissedReminders(snapshot, sources));
-    if (newlyMissed.length > 0 && !snapshot.isForeground) {
-      const titles = newlyMissed.map(({ title }) => title);
+    const titles = await dispatch(logMissedReminders(snapshot, sources));
+    // A failed refill can leave stale alarms listed, and naming them again would loop.
+    if (
+      titles.length > 0 &&
+      !snapshot.isForeground &&
+      !state.reminders.hasRefillFailed
+    ) {
       const fireAt = now + IMMEDIATE_DELAY_MS;
       sources.push(createSingleSource({ kind: 'missed', fireAt, titles }));
     }

@@ -1,3 +1,4 @@
+import { FOREGROUND_DELAY_MS } from '../../domain/reminders/lateReminders';
 import { SECOND_MS } from '../../domain/time/units';
 import type { SystemSettingsPage } from '../../services/reminders/ReminderScheduler';
 import type { TransientReminder } from '../../types/reminder';
@@ -6,7 +7,7 @@ import {
   selectSchedulerLabels,
 } from '../selectors/reminders';
 import { selectLoadStatus } from '../slices/appSlice';
-import { readClock } from '../slices/clockSlice';
+import { readClock, selectNow } from '../slices/clockSlice';
 import { selectDeliveryLog } from '../slices/deviceSlice';
 import { reminderStateChanged } from '../slices/remindersSlice';
 import type { AppThunk } from '../types';
@@ -63,10 +64,11 @@ export const openSystemSettings =
     }
   };
 
+/** Also covers later occurrences of the listed titles, which the list leaves out. */
 export const dismissMissedReminders =
   (): AppThunk<Promise<void>> => (dispatch, getState) => {
     const log = selectDeliveryLog(getState());
-    const dismissedUntil = log.missed[0]?.fireAt ?? log.dismissedUntil;
+    const dismissedUntil = selectNow(getState()) - FOREGROUND_DELAY_MS;
     return dispatch(
       saveDeviceValue('deliveryLog', { ...log, missed: [], dismissedUntil }),
     );
