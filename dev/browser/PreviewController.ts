@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { describeBackupError } from '../../src/i18n/describeBackupError';
 import { selectLocalizer } from '../../src/redux/selectors/localizer';
 import { getAppStore } from '../../src/redux/store';
@@ -13,6 +12,7 @@ import { createSerialQueue } from '../../src/utils/serialQueue';
 import { SimulatedPhone } from '../standIns/SimulatedPhone';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
+import { createBrowserStorage } from './browserStorage';
 import { type PreviewOptions, savePreviewOptions } from './previewOptions';
 
 const LIVE_CLOCK_POLL_MS = 100;
@@ -39,8 +39,8 @@ export class PreviewController {
       stoppedAt,
       DatePicker: BrowserDatePicker,
       files: browserFiles,
-      storage: createAsyncStorage('cungui-preview'),
-      storeStorage: createAsyncStorage('cungui-sandbox-store'),
+      storage: createBrowserStorage('cungui-preview'),
+      storeStorage: createBrowserStorage('cungui-sandbox-store'),
     });
     this.applyOptions();
     this.store = getAppStore(this.phone.services);

@@ -66,10 +66,13 @@ export class StorageClient {
   ): Promise<Value[]> {
     const jsonSchema = v.pipe(v.string(), v.parseJson(), schema);
     const values: Value[] = [];
-    for (const batch of splitIntoChunks(keys, BATCH_SIZE)) {
-      const texts = await this.store.getMany(batch);
+    const batches = splitIntoChunks(keys, BATCH_SIZE);
+    const batchTexts = await Promise.all(
+      batches.map(batch => this.store.getMany(batch)),
+    );
+    for (const [index, batch] of batches.entries()) {
       for (const key of batch) {
-        const text = texts[key];
+        const text = batchTexts[index][key];
         if (typeof text !== 'string') {
           throw new Error(`Storage lists key "${key}" but returned no value`);
         }

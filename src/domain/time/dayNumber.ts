@@ -50,5 +50,12 @@ export const isIsoDate = (text: string): boolean => {
     return false;
   }
   const [year, month, day] = match.slice(1).map(Number);
-  return toIsoDate(toDayNumber(year, month, day)) === text;
+  // `Date.UTC` reads the years 0 to 99 as 1900 to 1999.
+  return (
+    year >= 100 &&
+    month >= 1 &&
+    month <= 12 &&
+    day >= 1 &&
+    day <= getDaysInMonth(year, month)
+  );
 };

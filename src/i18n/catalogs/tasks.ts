@@ -85,7 +85,7 @@ export const tasks = defineCatalog({
     editor: {
       newTitle: 'New task',
       editTitle: 'Edit task',
-      titlePlaceholder: 'What should we remind you of?',
+      titlePlaceholder: 'What to remind you of',
       mode: 'Mode',
       once: 'Once',
       repeat: 'Repeat',

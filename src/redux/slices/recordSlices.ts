@@ -1,4 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {
   CollectionName,
   Collections,
@@ -23,9 +28,10 @@ const createRecordSlice = <Name extends CollectionName>(name: Name) => {
       recordDeleted: (draft, { payload }: PayloadAction<{ id: string }>) =>
         readRecords(draft).filter(({ id }) => id !== payload.id),
     },
+    // A shallow freeze stops Immer from walking every record.
     extraReducers: builder =>
       builder.addCase(userDataLoaded, (_, { payload }) =>
-        selectCollection(payload, name),
+        freeze(selectCollection(payload, name)),
       ),
   });
 };

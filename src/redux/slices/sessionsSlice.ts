@@ -1,4 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { SpecialSession } from '../../types/special';
 import type { Instant } from '../../types/time';
 import { userDataLoaded } from '../actions';
@@ -51,7 +56,7 @@ export const sessionsSlice = createSlice({
       state,
       action: PayloadAction<SpecialSession[]>,
     ) => {
-      state.finished = action.payload;
+      state.finished = freeze(action.payload);
     },
     unseenSummaryLoaded: (
       state,
@@ -77,7 +82,9 @@ export const sessionsSlice = createSlice({
         isRunPageFocused,
         active: payload.activeSession,
         finished:
-          'finishedSessions' in payload ? payload.finishedSessions : null,
+          'finishedSessions' in payload
+            ? freeze(payload.finishedSessions)
+            : null,
       })),
   selectors: {
     selectActiveSession: state => state.active,
