@@ -13,6 +13,9 @@ import type {
 /** Longer lists end with a count, because the system truncates long bodies. */
 const MAX_NAME_COUNT = 20;
 
+/** The reviews that a digest fires for are named right after the one-offs. */
+const DUE_NOW_RANK = 1;
+
 type ReminderText = { title: string; body: string };
 
 const joinNames = (names: string[], totalCount: number, { t }: Localizer) => {
@@ -95,7 +98,8 @@ const describeDigest = (
     listTitles(reminder, localizer).map(title => ({
       title,
       fireAt: reminder.fireAt,
-      rank: getReminderRank(reminder),
+      rank:
+        reminder === reminders[0] ? DUE_NOW_RANK : getReminderRank(reminder),
     })),
   );
   if (others.length === 0) {

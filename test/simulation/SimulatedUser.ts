@@ -29,6 +29,7 @@ const REMEMBER_PROBABILITY = 0.9;
 /** Does each thing both in the app and in the oracle. */
 export class SimulatedUser {
   readonly oracle = new Oracle();
+  readonly deletionTimes = new Map<string, number>();
   private readonly app: TestApp;
   private readonly scenario: Scenario;
   private readonly random: SeededRandom;
@@ -119,6 +120,7 @@ export class SimulatedUser {
       now,
       this.random,
     );
+    this.deletionTimes.set(removed.title, now);
     this.oracle.removeTask(removed, now);
     this.oracle.tasks.add(added);
     await this.saveChange(deleteRecord('tasks', removed.title));
@@ -140,6 +142,7 @@ export class SimulatedUser {
       stage: 0,
       dueAt: now + REVIEW_GAPS_MS[0],
     };
+    this.deletionTimes.set(removed.title, now);
     this.oracle.removeItem(removed, now);
     this.oracle.items.add(added);
     await this.saveChange(deleteRecord('memoryItems', removed.title));

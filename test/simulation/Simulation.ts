@@ -68,6 +68,7 @@ export class Simulation {
       startedAt: this.startedAt,
       endedAt,
       expected: this.user.oracle.finishRun(this.getNow()),
+      deletionTimes: this.user.deletionTimes,
       notifications: scheduler.fired,
       openings: this.openings,
       faultPeriods: this.faultPeriods,

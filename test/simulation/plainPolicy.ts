@@ -1,5 +1,5 @@
 import type { ExpectedReminder } from './Oracle';
-import { getReminderKey } from './readNotifications';
+import { getReminderKey } from './readNotification';
 import type { Opening } from './trace';
 
 const SLOT_COUNT = 60;

@@ -27,6 +27,8 @@ export type Trace = {
   startedAt: number;
   endedAt: number;
   expected: ExpectedReminder[];
+  /** When each deleted record was deleted, by title. */
+  deletionTimes: Map<string, number>;
   notifications: PendingReminder[];
   openings: Opening[];
   faultPeriods: FaultPeriod[];

@@ -4,12 +4,14 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../../src/domain/time/units';
+import { getInstantAt, getLocalDay } from '../../src/domain/time/wallTime';
 import {
   createMemoryItem,
   createOneOffTask,
   createRepeatTask,
 } from '../support/builders';
 import type { SeededRandom } from '../support/SeededRandom';
+import { SHANGHAI } from '../support/time';
 import { type OracleItem, type OracleTask, REVIEW_GAPS_MS } from './Oracle';
 import type { Scenario } from './scenario';
 
@@ -38,8 +40,10 @@ export const createTasks = (
   const createOneOff = (title: string, dayCount: number) => ({
     title,
     stepMs: Infinity,
-    firstAt: floorToMinute(
-      now + dayCount * DAY_MS + random.drawInteger(0, 4 * HOUR_MS),
+    firstAt: getInstantAt(
+      getLocalDay(now, SHANGHAI) + dayCount,
+      random.drawInteger(8 * 60, 22 * 60),
+      SHANGHAI,
     ),
   });
   const rent = createOneOff(RENT_TITLE, 9);

@@ -9,6 +9,7 @@ import {
 import {
   closeApp,
   COVERAGE_NOTICE,
+  createDailyTask,
   createFiveMinuteTask,
   createTaskAt,
   findRequest,
@@ -191,6 +192,21 @@ describe('digests', () => {
     );
     expect(findRequest(app, 'Item 0').body).toMatch(
       /^Also today: 18:00 Rent, 09:11 Item 1, .* and 20 more$/,
+    );
+  });
+
+  test('name every review of their own minute before later repeats', async () => {
+    const startAt = parseLocalTime('2027-01-16 18:00');
+    const app = await launchWithFullWindow(
+      Array.from({ length: 30 }, (_, index) =>
+        createDailyTask({ id: `daily-${index}`, startAt }),
+      ),
+      ['Nouns', 'Verbs'].map(title =>
+        createItemDueAt('2027-01-16 09:00', title),
+      ),
+    );
+    expect(findRequest(app, 'Nouns').body).toMatch(
+      /^Also today: 09:00 Verbs, /,
     );
   });
 

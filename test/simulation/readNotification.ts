@@ -1,10 +1,12 @@
+import { COVERAGE_NOTICE } from '../support/reminderHelpers';
 import type { Trace } from './trace';
+
+type Notification = Trace['notifications'][number];
 
 const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 const SHANGHAI_OFFSET_MINUTES = 8 * 60;
 
-const COVERAGE_NOTICE_PATTERN = /^Open the app to keep reminders coming$/;
 const SUMMARY_PATTERN =
   /^\d+ (reviews? (is|are) overdue|reminders? did not arrive on time)$/;
 const REVIEW_GROUP_PATTERN = /^\d+ reviews are due$/;
@@ -28,27 +30,31 @@ const readDigestEntry = (entry: string, fireAt: number) => {
   return { title: entry.slice(6), dueAt: (midnight + minuteOfDay) * MINUTE_MS };
 };
 
-/** Reads the delivered notifications by their text alone, as a user would. */
-export const readNotifications = (notifications: Trace['notifications']) => {
-  const deliveredKeys: string[] = [];
-  const namedKeys: string[] = [];
-  const coverageNoticeTimes: number[] = [];
-  for (const { title, body, fireAt } of notifications) {
-    if (COVERAGE_NOTICE_PATTERN.test(title)) {
-      coverageNoticeTimes.push(fireAt);
-    } else if (REVIEW_GROUP_PATTERN.test(title)) {
-      deliveredKeys.push(
-        ...splitNames(body).map(name => getReminderKey(name, fireAt)),
-      );
-    } else if (!SUMMARY_PATTERN.test(title)) {
-      deliveredKeys.push(getReminderKey(title, fireAt));
-    }
-    if (body.startsWith(DIGEST_PREFIX)) {
-      for (const text of splitNames(body.slice(DIGEST_PREFIX.length))) {
-        const entry = readDigestEntry(text, fireAt);
-        namedKeys.push(getReminderKey(entry.title, entry.dueAt));
-      }
-    }
+const readDueTitles = ({ title, body }: Notification): string[] => {
+  if (REVIEW_GROUP_PATTERN.test(title)) {
+    return splitNames(body);
   }
-  return { deliveredKeys, namedKeys, coverageNoticeTimes };
+  return title === COVERAGE_NOTICE || SUMMARY_PATTERN.test(title)
+    ? []
+    : [title];
+};
+
+export type Reading = ReturnType<typeof readNotification>;
+
+/** Reads a delivered notification by its text alone, as a user would. */
+export const readNotification = (notification: Notification) => {
+  const { title, body, fireAt } = notification;
+  return {
+    fireAt,
+    isCoverageNotice: title === COVERAGE_NOTICE,
+    delivered: readDueTitles(notification).map(name => ({
+      title: name,
+      dueAt: fireAt,
+    })),
+    named: body.startsWith(DIGEST_PREFIX)
+      ? splitNames(body.slice(DIGEST_PREFIX.length)).map(entry =>
+          readDigestEntry(entry, fireAt),
+        )
+      : [],
+  };
 };
