@@ -12,7 +12,7 @@ import { findNextCountdownDay } from '../countdown/countdownDate';
 import { getInstantAt, getLocalDay } from '../time/wallTime';
 
 export const MORNING_NOTICE_MINUTE: MinuteOfDay = 9 * 60;
-export const EVENING_NOTICE_MINUTE: MinuteOfDay = 20 * 60;
+const EVENING_NOTICE_MINUTE: MinuteOfDay = 20 * 60;
 
 type NoticeTiming = { daysBefore: number; minute: MinuteOfDay; zone: TimeZone };
 

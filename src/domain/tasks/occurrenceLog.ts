@@ -12,7 +12,7 @@ import {
   listLastOccurrences,
 } from './occurrences';
 
-export const SNOOZE_MINUTES = 10;
+const SNOOZE_MINUTES = 10;
 
 /** Half of the shortest day, so an entry matches at most one. */
 const MAX_TRAVEL_SHIFT_MS = 11.5 * HOUR_MS;

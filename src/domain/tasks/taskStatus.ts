@@ -15,7 +15,7 @@ export type TaskStatus =
 
 export type TaskWithStatus = { task: Task; status: TaskStatus };
 
-export const hasFutureOccurrence = (
+const hasFutureOccurrence = (
   task: Task,
   { now, zone }: TimeContext,
 ): boolean => findNextOpenOccurrence(task, now, zone) !== null;

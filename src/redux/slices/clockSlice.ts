@@ -3,11 +3,14 @@ import {
   createSlice,
   lruMemoize,
   type PayloadAction,
+  type ThunkAction,
+  type UnknownAction,
+  type WithSlice,
 } from '@reduxjs/toolkit';
 import { createTimeZone } from '../../domain/time/timeZone';
 import { getInstantAt, getLocalDay } from '../../domain/time/wallTime';
 import type { Instant, TimeContext } from '../../types/time';
-import type { AppThunk, RootState } from '../types';
+import type { Services } from '../../services/Services';
 
 type ClockState = { now: Instant; zoneId: string };
 
@@ -24,11 +27,14 @@ export const clockSlice = createSlice({
   },
 });
 
+type SelectorState = WithSlice<typeof clockSlice>;
+
 const getTimeZone = lruMemoize(createTimeZone);
 
-export const selectNow = (state: RootState) => state.clock.now;
+export const selectNow = (state: SelectorState) => state.clock.now;
 
-export const selectZone = (state: RootState) => getTimeZone(state.clock.zoneId);
+export const selectZone = (state: SelectorState) =>
+  getTimeZone(state.clock.zoneId);
 
 export const selectTime = createSelector(
   [selectNow, selectZone],
@@ -37,15 +43,20 @@ export const selectTime = createSelector(
   { memoize: lruMemoize },
 );
 
-export const selectToday = (state: RootState) =>
+export const selectToday = (state: SelectorState) =>
   getLocalDay(selectNow(state), selectZone(state));
 
-export const selectEndOfToday = (state: RootState) =>
+export const selectEndOfToday = (state: SelectorState) =>
   getInstantAt(selectToday(state) + 1, 0, selectZone(state));
 
 /** Stores a fresh clock reading and returns it. */
 export const readClock =
-  (): AppThunk<TimeContext> =>
+  (): ThunkAction<
+    TimeContext,
+    SelectorState,
+    { services: Services },
+    UnknownAction
+  > =>
   (dispatch, getState, { services: { clock } }) => {
     const reading = { now: clock.getNow(), zoneId: clock.getTimeZoneId() };
     dispatch(clockSlice.actions.clockRead(reading));

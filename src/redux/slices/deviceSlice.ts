@@ -1,9 +1,13 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type WithSlice,
+} from '@reduxjs/toolkit';
 import { DEFAULT_DEVICE_DATA } from '../../db/deviceSchemas';
 import { getVipStatus } from '../../domain/vip/vipStatus';
 import type { DeviceData } from '../../types/deviceData';
-import type { RootState } from '../types';
-import { selectNow } from './clockSlice';
+import type { appSlice } from './appSlice';
+import { type clockSlice, selectNow } from './clockSlice';
 
 export const deviceSlice = createSlice({
   name: 'device',
@@ -22,6 +26,10 @@ export const deviceSlice = createSlice({
   },
 });
 
+type SelectorState = WithSlice<typeof deviceSlice> &
+  WithSlice<typeof appSlice> &
+  WithSlice<typeof clockSlice>;
+
 export const { deviceDataChanged } = deviceSlice.actions;
 export const {
   selectDeliveryLog,
@@ -31,11 +39,11 @@ export const {
   selectSunTimes,
 } = deviceSlice.selectors;
 
-export const selectVipStatus = (state: RootState) =>
+export const selectVipStatus = (state: SelectorState) =>
   getVipStatus(selectEntitlement(state), selectNow(state));
 
-export const selectIsVip = (state: RootState) =>
+export const selectIsVip = (state: SelectorState) =>
   selectVipStatus(state) === 'vip';
 
-export const selectUnreportedDamageCount = (state: RootState) =>
+export const selectUnreportedDamageCount = (state: SelectorState) =>
   state.app.damagedCount - selectDeviceFlags(state).acknowledgedDamageCount;

@@ -1,12 +1,19 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type WithSlice,
+} from '@reduxjs/toolkit';
 import type {
   DeliverySettings,
   NotificationPermission,
 } from '../../services/reminders/ReminderScheduler';
 import type { TransientReminder } from '../../types/reminder';
 import type { Instant } from '../../types/time';
-import type { RootState } from '../types';
-import { selectDeliveryLog, selectDeviceFlags } from './deviceSlice';
+import {
+  type deviceSlice,
+  selectDeliveryLog,
+  selectDeviceFlags,
+} from './deviceSlice';
 
 type RemindersState = {
   /** Null until the first refill has asked the system. */
@@ -42,33 +49,36 @@ export const remindersSlice = createSlice({
   selectors: { selectReminderState: state => state },
 });
 
+type SelectorState = WithSlice<typeof remindersSlice> &
+  WithSlice<typeof deviceSlice>;
+
 export const { reminderStateChanged } = remindersSlice.actions;
 export const { selectReminderState } = remindersSlice.selectors;
 
-const selectLacksPermission = ({ reminders }: RootState) =>
+const selectLacksPermission = ({ reminders }: SelectorState) =>
   reminders.permission !== null && reminders.permission !== 'granted';
 
 /** True from the first saved reminder until the system prompt has been shown. */
-export const selectNeedsPermissionPrompt = (state: RootState) =>
+export const selectNeedsPermissionPrompt = (state: SelectorState) =>
   selectLacksPermission(state) &&
   !selectDeviceFlags(state).notificationAsked &&
   state.reminders.plannedCount > 0;
 
-export const selectAreRemindersOff = (state: RootState) =>
+export const selectAreRemindersOff = (state: SelectorState) =>
   state.reminders.isChannelBlocked ||
   (selectLacksPermission(state) && selectDeviceFlags(state).notificationAsked);
 
-export const selectHasSchedulingFailed = (state: RootState) =>
+export const selectHasSchedulingFailed = (state: SelectorState) =>
   !selectLacksPermission(state) &&
   (state.reminders.hasRefillFailed ||
     selectDeliveryLog(state).failed.length > 0);
 
-export const selectMayBeLate = ({ reminders }: RootState) =>
+export const selectMayBeLate = ({ reminders }: SelectorState) =>
   reminders.plannedCount > 0 &&
   reminders.deliverySettings?.exactAlarmsAllowed === false;
 
 /** The time of the first reminder that is not scheduled, or null when all are. */
-export const selectScheduledUntil = (state: RootState): Instant | null => {
+export const selectScheduledUntil = (state: SelectorState): Instant | null => {
   const { failed, coveredUntil } = selectDeliveryLog(state);
   return failed[0]?.fireAt ?? coveredUntil;
 };

@@ -1,9 +1,13 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type WithSlice,
+} from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS } from '../../domain/settings/defaultSettings';
 import { resolveLanguage } from '../../domain/settings/language';
 import type { Settings } from '../../types/settings';
 import { userDataLoaded } from '../actions';
-import type { RootState } from '../types';
+import type { appSlice } from './appSlice';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -16,8 +20,11 @@ export const settingsSlice = createSlice({
   selectors: { selectSettings: state => state },
 });
 
+type SelectorState = WithSlice<typeof settingsSlice> &
+  WithSlice<typeof appSlice>;
+
 export const { settingsSaved } = settingsSlice.actions;
 export const { selectSettings } = settingsSlice.selectors;
 
-export const selectLanguage = (state: RootState) =>
+export const selectLanguage = (state: SelectorState) =>
   resolveLanguage(state.settings.language, state.app.languageTags);
