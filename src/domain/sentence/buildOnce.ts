@@ -10,7 +10,35 @@ import {
 } from './durations';
 import { collectFactsByRole, DAY_KINDS, findFact, hasFact } from './phrase';
 import type { Duration, PhraseWithRole } from './phrase';
+import { toMinuteOfDay } from './resolveMinutes';
 import { resolveStart } from './resolveStart';
+
+/** How far ahead an hour without am or pm is read as one in the current night. */
+const NIGHT_LOOKAHEAD_MINUTES = 3 * 60;
+const LAST_NIGHT_HOUR = 2;
+
+/** At 23:00, 12点 and 1点 are in the coming hours, not at noon the next day. */
+const preferCurrentNight = (
+  facts: Fact[],
+  minutes: number[],
+  { now, zone }: TimeContext,
+): number[] => {
+  const clock = findFact(facts, 'clock')?.clock;
+  if (
+    clock?.notation !== 'plain' ||
+    clock.hour > 12 ||
+    hasFact(facts, ...DAY_KINDS, 'period')
+  ) {
+    return minutes;
+  }
+  const amMinute = (clock.hour % 12) * 60 + clock.minute;
+  const minutesAhead = toMinuteOfDay(amMinute - getLocalMinute(now, zone));
+  return minutesAhead > 0 &&
+    minutesAhead <= NIGHT_LOOKAHEAD_MINUTES &&
+    clock.hour % 12 <= LAST_NIGHT_HOUR
+    ? [amMinute]
+    : minutes;
+};
 
 const subtractDuration = (
   instant: Instant,
@@ -43,8 +71,16 @@ export const buildOnce = (
   ) {
     return null;
   }
-  const start = resolveStart(facts, minutes, time);
-  if (start === null) {
+  const start = resolveStart(
+    facts,
+    preferCurrentNight(facts, minutes, time),
+    time,
+  );
+  // A past day dates something else, as in 订单号2024-01-15.
+  if (
+    start === null ||
+    getLocalDay(start, time.zone) < getLocalDay(time.now, time.zone)
+  ) {
     return null;
   }
   return {

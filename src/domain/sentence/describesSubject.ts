@@ -16,6 +16,15 @@ const TOPIC_PREFIX =
 const LIST_PREFIX = /(?:[和及、,]|\band) *$/;
 const SENTENCE_START = regex`^[ ,]*(?:${LEAD_IN}|我们?)?[ ,:]*$`;
 
+const RELATIVE_CLAUSE_SUFFIX =
+  /^(?:需?要|刚|新|没|开会)?[买借发拍写交用做说讲学订收寄洗蒸煮剩提留欠穿带考][好完过到来下]?的(?!时候|话|$)/;
+const RATE_SUFFIX = /^(?:工资|[电收]费|费用|.{0,3}多少)/;
+const INQUIRY_PREFIX = /(?:问|查|确认)[^ ,]{0,5}$/;
+const QUESTION_SUFFIX = /^[^ ,]{0,2}(?:(.)[不没]\1|是否|多少)/;
+const INDIRECT_QUESTION_PREFIX =
+  /\b(?:ask|check|see|confirm|find out)\b.* (?:if|whether) /;
+const FREQUENCY_ADJECTIVE = /^(?:[a-z]+ly|每[日周月])$/;
+
 const statesOnly = (
   { facts }: PhraseGroup,
   ...kinds: Fact['kind'][]
@@ -53,6 +62,30 @@ const isUnmarkedSubject = (
   );
 };
 
+/** 今天买的菜, 每小时工资 and 问问明天上不上课. */
+const isInEmbeddedClause = (group: PhraseGroup): boolean =>
+  ((RELATIVE_CLAUSE_SUFFIX.test(group.after) ||
+    INDIRECT_QUESTION_PREFIX.test(group.before)) &&
+    !statesTimeOfDay(group)) ||
+  (RATE_SUFFIX.test(group.after) && statesOnly(group, 'interval')) ||
+  (INQUIRY_PREFIX.test(group.before) && QUESTION_SUFFIX.test(group.after));
+
+/** "Weekly review tomorrow" is one review, but "weekly review on Friday" repeats. */
+const namesSingleEvent = (
+  group: PhraseGroup,
+  others: PhraseGroup[],
+): boolean => {
+  const isDaily = ['daily', '每日'].includes(group.text);
+  return (
+    FREQUENCY_ADJECTIVE.test(group.text) &&
+    others.some(
+      other =>
+        !modifiesSchedule(other) &&
+        (isDaily ? statesDay(other) : hasFact(other.facts, 'day', 'delay')),
+    )
+  );
+};
+
 /** True when `group` dates the subject of the task, as in 买明天的票. */
 export const describesSubject = (
   group: PhraseGroup,
@@ -60,8 +93,13 @@ export const describesSubject = (
 ): boolean => {
   const others = groups.filter(other => other !== group);
   const isPossessive = POSSESSIVE_SUFFIX.test(group.after);
+  if (isInEmbeddedClause(group)) {
+    return true;
+  }
   if (SENTENCE_START.test(group.before)) {
-    return isPossessive && isOpeningSubject(group, others);
+    return isPossessive
+      ? isOpeningSubject(group, others)
+      : namesSingleEvent(group, others);
   }
   if (others.length === 0) {
     return isPossessive && !statesTimeOfDay(group);

@@ -36,7 +36,7 @@ import {
 import { FESTIVAL_RULES } from './rules/festivals';
 import { LUNAR_DATE_RULES } from './rules/lunarDates';
 import { NUMERIC_DATE_RULES } from './rules/numericDates';
-import { UNSUPPORTED_RULES } from './rules/unsupported';
+import { AMBIGUOUS_MORNING_RULE, UNSUPPORTED_RULES } from './rules/unsupported';
 
 /** An earlier rule claims its text first: 每周一 is a repeat before 周一 is a day. */
 const RULES = [
@@ -47,6 +47,7 @@ const RULES = [
   ...ENGLISH_DURATION_RULES,
   ...NUMERIC_DATE_RULES,
   ...FESTIVAL_RULES,
+  AMBIGUOUS_MORNING_RULE,
   ...CHINESE_DAY_RULES,
   ...ENGLISH_DAY_RULES,
   ...CHINESE_PERIOD_RULES,

@@ -19,9 +19,10 @@ export type ParsedSentence = { title: string; schedule: TaskSchedule | null };
  * Splits a Chinese, English or mixed sentence into a title and a schedule.
  *
  * `schedule` is null, and `title` is the whole text, when the sentence states
- * no time, an impossible or ambiguous one, or a repeat that a task cannot
- * store. The schedule is not validated: a past time or a too-short interval is
- * returned as stated. `title` is empty when the sentence holds only a time.
+ * no time, an impossible or ambiguous one, a past day, or a repeat that a task
+ * cannot store. The schedule is not validated: a time earlier today or a
+ * too-short interval is returned as stated. `title` is empty when the sentence
+ * holds only a time.
  */
 export const parseSentence = (
   text: string,

@@ -7,6 +7,7 @@ import type { Fact, PhraseWithRole } from './phrase';
 export type PhraseGroup = {
   phrases: PhraseWithRole[];
   facts: Fact[];
+  text: string;
   before: string;
   after: string;
 };
@@ -34,6 +35,7 @@ export const groupPhrases = (
   return groups.map(members => ({
     phrases: members,
     facts: collectFacts(members),
+    text: text.slice(members[0].start, members[members.length - 1].end),
     before: text.slice(0, members[0].start),
     after: text.slice(members[members.length - 1].end),
   }));

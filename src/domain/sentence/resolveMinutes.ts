@@ -5,6 +5,21 @@ import type { ClockTime, DayPeriod, Fact, PhraseWithRole } from './phrase';
 /** The time of a day that is stated without one. */
 const DEFAULT_MINUTE = 9 * 60;
 
+/** Daily routines that replace `DEFAULT_MINUTE`. The first match applies. */
+const ROUTINE_HOURS = [
+  { pattern: /睡觉?前|\b(?:before bed|bedtime)\b/, hour: 21 },
+  { pattern: /晚[饭餐]后|\bafter (?:dinner|supper)\b/, hour: 19 },
+  { pattern: /下班之?前/, hour: 16 },
+  {
+    pattern:
+      /下班|[晚夜]饭|\bafter work\b|(?:^|before )dinner\b|\bdinner with\b/,
+    hour: 18,
+  },
+  { pattern: /放学|\bafter school\b/, hour: 16 },
+  { pattern: /午[饭餐]后|\bafter lunch\b/, hour: 13 },
+  { pattern: /午[饭休]|^lunch\b|\blunch with\b/, hour: 12 },
+];
+
 /** Hours of 24 and above belong to the night after the stated day. */
 const PERIOD_HOURS: Record<
   DayPeriod,
@@ -32,13 +47,13 @@ const ACTIVITY_HOURS = [
     last: 11,
   },
   {
-    pattern: /睡觉|就寝|上床|熄灯|夜宵|宵夜|\b(?:bed|bedtime|sleep)\b/,
+    pattern: /睡[觉前]|就寝|上床|熄灯|夜宵|宵夜|\b(?:bed|bedtime|sleep)\b/,
     first: 20,
     last: 24,
   },
   {
     pattern:
-      /晚[餐饭会宴]|晚自习|夜跑|\b(?:dinner|supper|drinks|party|night|evening)\b/,
+      /晚[餐饭会宴]|晚自习|夜跑|平安夜|下班|\b(?:dinner|supper|drinks|party|night|evening)\b/,
     first: 17,
     last: 22,
   },
@@ -82,7 +97,7 @@ const listHours = (
 /**
  * The minutes since midnight that `facts` can mean, earliest first. Empty when
  * they contradict each other or state several times. `text` is searched for an
- * activity that settles am or pm.
+ * activity that settles am or pm, or that implies an unstated time.
  */
 export const listMinutes = (facts: Fact[], text = ''): number[] => {
   const clocks = filterFacts(facts, 'clock');
@@ -91,9 +106,11 @@ export const listMinutes = (facts: Fact[], text = ''): number[] => {
     return [];
   }
   if (clocks.length === 0) {
-    return [
-      periods.length > 0 ? PERIOD_HOURS[periods[0]].usual * 60 : DEFAULT_MINUTE,
-    ];
+    const hour =
+      periods.length > 0
+        ? PERIOD_HOURS[periods[0]].usual
+        : ROUTINE_HOURS.find(({ pattern }) => pattern.test(text))?.hour;
+    return [hour === undefined ? DEFAULT_MINUTE : hour * 60];
   }
   const [{ clock }] = clocks;
   return listHours(clock, periods[0], text).map(

@@ -72,6 +72,10 @@ export const resolveIntervalStart = (
   const hasDay = hasFact(facts, ...DAY_KINDS);
   const hasTime = hasFact(facts, 'clock', 'period', 'delay');
   if (!isShorterUnitThanDay(interval)) {
+    // 每周9点 omits the weekday.
+    if (interval.value % 7 === 0 && hasTime && !hasDay) {
+      return null;
+    }
     return hasDay || hasTime || interval.value === 1
       ? resolveStart(facts, minutes.slice(0, 1), time)
       : getInstantAt(today + interval.value, minutes[0], time.zone);

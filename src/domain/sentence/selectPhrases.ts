@@ -30,6 +30,19 @@ const isActivityLength = (
   );
 };
 
+/** A task cannot repeat yearly, so 每年3月5日 is the next March 5 and 每年 stays in the title. */
+const isYearlyRepeatOfDate = (
+  { facts }: PhraseWithRole,
+  allFacts: Fact[],
+): boolean => {
+  const duration = findFact(facts, 'interval')?.duration;
+  return (
+    duration?.unit === 'month' &&
+    duration.value === 12 &&
+    hasFact(allFacts, 'day')
+  );
+};
+
 /** In 今晚8点提醒我明天交作业, the time beside the lead-in is the reminder's. */
 const isRequestedTime = (
   group: PhraseGroup,
@@ -55,7 +68,11 @@ export const selectPhrases = (
   const allFacts = collectFacts(phrases);
   const allGroups = groupPhrases(
     text,
-    phrases.filter(phrase => !isActivityLength(phrase, allFacts)),
+    phrases.filter(
+      phrase =>
+        !isActivityLength(phrase, allFacts) &&
+        !isYearlyRepeatOfDate(phrase, allFacts),
+    ),
   );
   const groups = allGroups.filter(group => !describesSubject(group, allGroups));
   const requestedGroup = groups.find(group => isRequestedTime(group, groups));

@@ -41,7 +41,7 @@ describe('Chinese repeats by a calendar rule', () => {
     工作日早上7点半打卡 | 打卡 | workdays from 01-08 07:30
     每周一三五晚上8点健身 | 健身 | weekdays 135 from 01-08 20:00
     休息日9点浇花 | 浇花 | restDays from 01-09 09:00
-    周末早上10点大扫除 | 大扫除 | weekdays 67 from 01-09 10:00
+    每周末早上10点大扫除 | 大扫除 | weekdays 67 from 01-09 10:00
     每月15号还信用卡 | 还信用卡 | monthly 15 from 01-15 09:00
     每月月底对账 | 对账 | monthly 31 from 01-31 09:00
     每周二、周四下午4点半羽毛球 | 羽毛球 | weekdays 24 from 01-07 16:30

@@ -133,7 +133,7 @@ describe('English text with no definite time', () => {
 describe('a repeat that a task cannot store', () => {
   testSentences(`
     每天早晚各刷一次牙
-    每年5月20日结婚纪念日
+    每年体检一次
     每天8点和20点吃药
     每月1号和15号对账
     工作日每2小时起来走走
@@ -141,7 +141,7 @@ describe('a repeat that a task cannot store', () => {
     all-hands first Monday of every month
     每周的周报模板改一下
     整理每日站会记录
-    renew domain every year on May 5
+    renew domain every year
   `);
 });
 

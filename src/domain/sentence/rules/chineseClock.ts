@@ -37,7 +37,7 @@ const COUNTED_NOUN = matchAnyOf(`
 
 const QUARTERS = '[一1三3]刻钟?';
 const TWO_DIGIT_MINUTES = source`(?:\d{2}(?!\d)|零[一二三四五六七八九\d]|[二三四五六七八九]?十[一二三四五六七八九]?)`;
-const MINUTES = `(?:半(?![导岛决价程]|年|天|个?小时)钟?|${QUARTERS}|过?零?${SMALL_NUMBER} *分(?:钟(?=$|提醒|叫|的时候)|(?![钟享析配]))|${TWO_DIGIT_MINUTES}(?!${NUMERAL_CHARACTER}| *(?:${MEASURE_WORD}|分钟|点)))`;
+const MINUTES = `(?:半(?![导岛决价程]|年|天|个?小时)钟?|${QUARTERS}|过?零?${SMALL_NUMBER} *分(?:钟(?=$|提醒|叫|的时候)|(?![钟享析配]))|${TWO_DIGIT_MINUTES}(?!${NUMERAL_CHARACTER}| *(?:${MEASURE_WORD}|分钟|点(?!外卖|[餐菜名]))))`;
 const HOUR = `(?<!${NUMERAL_CHARACTER}|[第.])(${SMALL_NUMBER}) *`;
 const MINUTES_TO_HOUR = `差 *(${QUARTERS}|${SMALL_NUMBER} *分?钟?)`;
 
@@ -66,7 +66,7 @@ const readChineseClock = (hour: string, minutes = 0): Fact[] => [
 
 const WHOLE_HOUR_PATTERNS = [
   regex`${HOUR}[点时](?:钟整?|整(?![理改合修顿治]))`,
-  regex`(?<=${PERIOD_MARK}[ ,的]*)${HOUR}[点时](?![也都儿])`,
+  regex`(?<=${PERIOD_MARK}(?:饭[前后])?[ ,的]*)${HOUR}[点时](?![也都儿])`,
   regex`(?<=${TIME_MARK}[ ,]*${RANGE_CONNECTOR}? *)${HOUR}[点时]${NOT_A_LITTLE}`,
   regex`${CLAUSE_START}${HOUR}点${NOT_A_LITTLE}(?!${COUNTED_NOUN})`,
   regex`${NOT_AFTER_DETERMINER}(?!一)${HOUR}点(?![儿点]|\d(?!\d*号)|.{0,2}(?:建议|意见)|${COUNTED_NOUN})`,
@@ -110,7 +110,7 @@ export const CHINESE_CLOCK_RULES: PhraseRule[] = [
   },
   // 三点多 is read as 三点.
   {
-    pattern: regex`(?<=${CLOCK_MARK})多钟?(?![喝吃穿带买看做练少肉媒功])`,
+    pattern: regex`(?<=${CLOCK_MARK})(?:来钟|多钟?(?![喝吃穿带买看做练少肉媒功]))`,
     readFacts: () => [],
   },
   {

@@ -84,6 +84,11 @@ export const CHINESE_DAY_RULES: PhraseRule[] = [
     readFacts: ([, month, day]) => [readCalendarDate(`${month}月${day}日`)],
   },
   {
+    // Either of two days: 明后天, 下周二三.
+    pattern: regex`(?:今明|明后)两?天|${WEEK}(?:一二|二三|三四|四五|五六)(?![点时:号楼年级个])`,
+    readFacts: () => [UNRESOLVABLE],
+  },
+  {
     pattern: regex`(${OFFSET})(?:${WEEK}的?)?${WEEK} *(${WEEKDAY_NUMERAL})(?!点)`,
     readFacts: ([, offset, numeral], today) => [
       createFixedDay(
@@ -92,7 +97,7 @@ export const CHINESE_DAY_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`(${OFFSET})${WEEK}?周末`,
+    pattern: regex`(?:(${OFFSET})${WEEK}?)?周末`,
     readFacts: ([, offset], today) => [
       createWeekendDay(today, parseOffset(offset)),
     ],

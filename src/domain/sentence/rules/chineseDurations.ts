@@ -46,7 +46,7 @@ export const parseChineseDuration = (text: string): Duration =>
 
 /** Excludes the tail of a date or time (3点10分后, 3月5日后) and a month name (3月后). */
 const DURATION_START = source`(?<!${NUMERAL_CHARACTER}|[点月第:])(?!${NUMERAL_CHARACTER}+月|\d{4}年)`;
-const LATER = '(?:左右)?(?:以后|之后|过后|后)';
+const LATER = '(?:左右)?(?:以后|之后|过后|后)(?:的今天)?';
 
 export const CHINESE_DURATION_RULES: PhraseRule[] = [
   {
@@ -67,7 +67,7 @@ export const CHINESE_DURATION_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`(?:再等|隔|再?(?<![点超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})`,
+    pattern: regex`(?:(?:^|再)等|^还有|隔|再?(?<![点超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})`,
     readFacts: ([, duration], today) => [
       createDelay(parseChineseDuration(duration), today),
     ],

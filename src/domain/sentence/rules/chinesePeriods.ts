@@ -28,7 +28,7 @@ const PERIOD_WORDS: [DayPeriod, string][] = [
   ['lateNight', '半夜|午夜(?!场)|深夜(?!食堂)'],
   [
     'evening',
-    `晚上|晚间(?!新闻)|夜里|夜晚|夜间(?!模式)|${AFTER_DAY}[晚夜](?![餐饭点会宴些班课宵市]|自习)|[晚夜]${BEFORE_CLOCK}`,
+    `夜?晚上|晚间(?!新闻)|夜里|夜晚|夜间(?!模式)|${AFTER_DAY}[晚夜](?![餐饭点会宴些班课宵市]|自习)|[晚夜]${BEFORE_CLOCK}`,
   ],
 ];
 

@@ -5,7 +5,7 @@ import {
   SUNDAY,
 } from '../dayFacts';
 import { CHINESE_NUMBER, parseChineseNumber, SMALL_NUMBER } from '../numbers';
-import { regex } from '../patterns';
+import { regex, REPEAT_MARK } from '../patterns';
 import { UNRESOLVABLE } from '../phrase';
 import type { PhraseRule } from '../phrase';
 import {
@@ -43,7 +43,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
     readFacts: () => [UNRESOLVABLE],
   },
   {
-    pattern: regex`除了?${WEEK}(末|${WEEKDAY_LIST})(?:[以之]?外)?|${WEEK}(末|${WEEKDAY_LIST})除外`,
+    pattern: regex`除了?${WEEK}(末|${WEEKDAY_LIST})(?:[以之]?外)?|${WEEK}(末|${WEEKDAY_LIST})(?:除外|(?<=每[天日].*)(?:休息|不用))`,
     readFacts: ([match, listAfter, listBefore]) => [
       createRepeatExcluding(
         match.includes('末')
@@ -65,7 +65,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
     readFacts: () => [WORKDAYS],
   },
   {
-    pattern: regex`${EVERY}?${NOT_AFTER_WEEK_OFFSET}(?:周末|双休日)`,
+    pattern: regex`${EVERY}周末|${NOT_AFTER_WEEK_OFFSET}周末(?=每|[和及、]${REPEAT_MARK})|(?<=${REPEAT_MARK}[和及、])周末|${EVERY}?${NOT_AFTER_WEEK_OFFSET}双休日`,
     readFacts: () => [WEEKENDS],
   },
   {
@@ -81,11 +81,11 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
     readFacts: ([, list]) => [createWeekdayRepeat(parseChineseWeekdays(list))],
   },
   {
-    // Several weekdays repeat even without 每: 周一到周五, 周二周四.
-    pattern: regex`([这本下上]个?)?${WEEK}(${WEEKDAY_LIST})`,
-    readFacts: ([, weekOffset, list]) => {
+    // Several weekdays repeat even without 每: 周一到周五, but not 周三周四出差.
+    pattern: regex`([这本下上]个?)?${WEEK}(${WEEKDAY_LIST})(?=(.*(?:出差|[请放休]假|旅[游行]|考试))|)`,
+    readFacts: ([, weekOffset, list, singleEvent]) => {
       const weekdays = parseChineseWeekdays(list);
-      return !weekOffset && weekdays.length > 1
+      return !weekOffset && !singleEvent && weekdays.length > 1
         ? [createWeekdayRepeat(weekdays)]
         : null;
     },

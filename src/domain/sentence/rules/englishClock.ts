@@ -24,6 +24,9 @@ const PERIOD_WORDS: [DayPeriod, string][] = [
   ['morning', '(?:morning|first thing(?: in the morning)?)'],
   ['afternoon', 'afternoon'],
   ['evening', '(?:evening|night)'],
+  ['morning', `(?<=${DAY_MARK} )am`],
+  ['afternoon', `(?<=${DAY_MARK} )pm(?!.*\\d)`],
+  ['evening', `(?<=${DAY_MARK} )eve`],
 ];
 
 /** A period needs a preposition or a day, since "morning run" states no time. */
@@ -97,7 +100,7 @@ const CLOCK_PATTERNS = [
   regex`${CLOCK}(?:[ ']*o'? ?clock|-?ish(?<=${TIME_MARK} \S+))\b`,
   regex`(?<=(?:\b(?:at|by|around|before|until|till|(?:alarm|reminder) for)|@) *)${CLOCK}${NOT_BEFORE_NOUN}`,
   regex`(?<=\bat +)(?<!\b(?:look|looking|aim|priced) at +)${CLOCK}${NOT_A_QUANTITY_OR_ADDRESS}`,
-  regex`(?<=${PERIOD_MARK} *)(?=\d+\.\d\d)${CLOCK}`,
+  regex`(?<=[${DAY_MARK}${PERIOD_MARK}${REPEAT_MARK}] *)(?=\d+\.\d\d(?![元块折万%版]))${CLOCK}`,
   regex`(?<=[${DAY_MARK}${PERIOD_MARK}${REPEAT_MARK}] +)${CLOCK}(?= *$| ${FUNCTION_WORD}\b| *- *\d)`,
   regex`${CLOCK}(?= +${PERIOD_MARK})`,
   // Both halves of "from 9 to 5", "between 9 and 5" and "3-5pm".

@@ -110,13 +110,14 @@ export const ENGLISH_DAY_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: /\b(?:(this|next|last)|(?:at|on|over) the) weekend\b/,
+    pattern:
+      /\b(?:(this|next|last)|(?:at|on|over) the) weekend\b|^weekend(?= (?:at )?\d)/,
     readFacts: ([, offset], today) => [
       createWeekendDay(today, OFFSETS[offset || 'this']),
     ],
   },
   {
-    pattern: /\b(?:(this|next|last) week|(?:the )?week after next)\b/,
+    pattern: /\b(?:(this|next|last) (?:week|wk)|(?:the )?week after next)\b/,
     readFacts: ([, offset], today) => [
       createWeekRange(today, offset ? OFFSETS[offset] : 2),
     ],
@@ -169,7 +170,7 @@ export const ENGLISH_CONTEXTUAL_DAY_RULES: PhraseRule[] = [
   ...[
     regex`\b(?:the )?(${ORDINAL}) ${OF_MONTH}`,
     regex`${AFTER_PREPOSITION}(?:the )?(${ORDINAL})${NOT_BEFORE_NOUN}`,
-    regex`\bthe (?=\d)(${ORDINAL})${NOT_BEFORE_NOUN}`,
+    regex`(?:\bthe |(?<=\b${AMBIGUOUS_WEEKDAY} ))(?=\d)(${ORDINAL})${NOT_BEFORE_NOUN}`,
     regex`(?<=^ *on )the (?=\d)(${ORDINAL})(?! floor)`,
   ].map((pattern): PhraseRule => ({
     pattern,

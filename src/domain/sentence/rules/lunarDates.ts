@@ -20,6 +20,8 @@ const LUNAR_DATE_PATTERNS = [
   regex`${YEAR}(闰?)([正冬腊])月${DAY}`,
   regex`${YEAR}(闰?)(${SMALL_NUMBER})月(${TRADITIONAL_DAY})(?![起定点])`,
   regex`${YEAR}(闰)(${SMALL_NUMBER})月${DAY}`,
+  // Festivals that are known by their lunar date.
+  regex`${YEAR}()(?<![十历])(?=[七八]月十五|二月二|三月三|五月五|七月七|九月九)(.)月(十五|[二三五七九])(?![日号十点])`,
   regex`${YEAR}()(大年)(初[一二三四五六七八九十])`,
 ];
 
