@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import { NavigationContainer } from '@react-navigation/native';
 import { configureStore } from '@reduxjs/toolkit';
 import { fromIsoDate } from '../../../src/domain/time/dayNumber';
 import { rootReducer } from '../../../src/redux/rootReducer';
@@ -94,7 +95,9 @@ describe('IosDatePicker', () => {
     const props = createProps(overrides);
     render(
       <Provider store={configureStore({ reducer: rootReducer })}>
-        <IosDatePicker {...props} />
+        <NavigationContainer>
+          <IosDatePicker {...props} />
+        </NavigationContainer>
       </Provider>,
     );
     return props;
