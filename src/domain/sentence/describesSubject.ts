@@ -18,6 +18,8 @@ const SENTENCE_START = regex`^[ ,]*(?:${LEAD_IN}|我们?)?[ ,:]*$`;
 
 const RELATIVE_CLAUSE_SUFFIX =
   /^(?:需?要|刚|新|没|开会)?[买借发拍写交用做说讲学订收寄洗蒸煮剩提留欠穿带考][好完过到来下]?的(?!时候|话|$)/;
+const RECORD_SUFFIX =
+  /^(?:开会|上课)?的(?:事|[^ ,]{0,4}(?:纪要|录音|笔记|照片))/;
 const RATE_SUFFIX = /^(?:工资|[电收]费|费用|.{0,3}多少)/;
 const INQUIRY_PREFIX = /(?:问|查|确认)[^ ,]{0,5}$/;
 const QUESTION_SUFFIX = /^[^ ,]{0,2}(?:(.)[不没]\1|是否|多少)/;
@@ -67,6 +69,7 @@ const isInEmbeddedClause = (group: PhraseGroup): boolean =>
   ((RELATIVE_CLAUSE_SUFFIX.test(group.after) ||
     INDIRECT_QUESTION_PREFIX.test(group.before)) &&
     !statesTimeOfDay(group)) ||
+  RECORD_SUFFIX.test(group.after) ||
   (RATE_SUFFIX.test(group.after) && statesOnly(group, 'interval')) ||
   (INQUIRY_PREFIX.test(group.before) && QUESTION_SUFFIX.test(group.after));
 

@@ -5,7 +5,7 @@ import type { PhraseRole, PhraseWithRole } from './phrase';
 import { CUT, FILLER_PATTERNS, ONCE_PER_REPEAT } from './titleFillers';
 
 const TIME_PREFIX = source`(?:(?:大概|大约|最晚|最迟|(?<![现正实存])在|(?<![关对由终])于|定[在于]|(?<=每年)的|^(?:以|今|往)后|(?:[待等]一?|一)会儿?|等一?下) *|(?:\b(?:at about|at|on|by|around|before|after|later(?: at)?|for|from|between|until|till|no later than)|[@~]) *)`;
-const TIME_SUFFIX = source`(?:左右|前后|的时候|之间|期间|[之以][前内]|内(?![容部科审])|前(?![往台端去任])|准时|那天|当天|的(?![士确])|'s\b| sharp\b| or so\b)`;
+const TIME_SUFFIX = source`(?:左右|前后|的时候|之间|期间|[之以][前内]|内(?=[把要交]|完成)|前(?![往台端去任])|准时|那天|当天|的(?![士确])|'s\b| sharp\b| or so\b)`;
 
 /** Function words that belong to a time phrase, before it and after it. */
 const AFFIXES: Record<PhraseRole, { prefix: RegExp; suffix: RegExp }> = {
@@ -58,7 +58,7 @@ const joinSegments = (left: string, right: string): string => {
   if (!leftText) {
     return rightText;
   }
-  const punctuation = /[,，、;；:：.。] ?/.exec(separators)?.[0];
+  const punctuation = /[,;:.] ?|[，、；：。]/.exec(separators)?.[0];
   const needsSpace =
     separators !== '' ||
     !HAN_PATTERN.test(leftText.slice(-1) + rightText.charAt(0));

@@ -1,23 +1,26 @@
 import { MINUTES_PER_DAY } from './durations';
+import { regex } from './patterns';
 import { collectFactsByRole, filterFacts, findFact } from './phrase';
 import type { ClockTime, DayPeriod, Fact, PhraseWithRole } from './phrase';
 
 /** The time of a day that is stated without one. */
 const DEFAULT_MINUTE = 9 * 60;
 
+/** Excludes 问一下班主任 and 下班车. */
+const END_OF_WORK = '下班(?![车主级长群费])';
+
 /** Daily routines that replace `DEFAULT_MINUTE`. The first match applies. */
 const ROUTINE_HOURS = [
-  { pattern: /睡觉?前|\b(?:before bed|bedtime)\b/, hour: 21 },
+  { pattern: /(?<!午)睡觉?前|\b(?:before bed|bedtime)\b/, hour: 21 },
   { pattern: /晚[饭餐]后|\bafter (?:dinner|supper)\b/, hour: 19 },
   { pattern: /下班之?前/, hour: 16 },
   {
-    pattern:
-      /下班|[晚夜]饭|\bafter work\b|(?:^|before )dinner\b|\bdinner with\b/,
+    pattern: regex`${END_OF_WORK}|吃(?:晚|年夜)饭|晚饭前|\b(?:after work|before dinner|^dinner (?:with|on|tomorrow))\b`,
     hour: 18,
   },
-  { pattern: /放学|\bafter school\b/, hour: 16 },
+  { pattern: /(?<![发播])放学|\bafter school\b/, hour: 16 },
   { pattern: /午[饭餐]后|\bafter lunch\b/, hour: 13 },
-  { pattern: /午[饭休]|^lunch\b|\blunch with\b/, hour: 12 },
+  { pattern: /吃午饭|午[休睡]|^lunch (?:with|on|tomorrow)\b/, hour: 12 },
 ];
 
 /** Hours of 24 and above belong to the night after the stated day. */
@@ -42,7 +45,7 @@ const LAST_AFTERNOON_HOUR = 6;
 const ACTIVITY_HOURS = [
   {
     pattern:
-      /起床|叫醒|叫我$|闹钟|早[餐饭会读操]|早自习|晨|日出|\b(?:wake|get up|alarm|breakfast|sunrise|morning)\b/,
+      /起床|叫醒|叫我$|闹钟|早[起餐饭会读操班市]|早自习|晨|日出|\b(?:wake|get up|alarm|breakfast|sunrise|morning)\b/,
     first: 4,
     last: 11,
   },
@@ -52,8 +55,7 @@ const ACTIVITY_HOURS = [
     last: 24,
   },
   {
-    pattern:
-      /晚[餐饭会宴]|晚自习|夜跑|平安夜|下班|\b(?:dinner|supper|drinks|party|night|evening)\b/,
+    pattern: regex`晚[餐饭会宴]|晚自习|夜跑|平安夜|${END_OF_WORK}|\b(?:dinner|supper|drinks|party|night|evening)\b`,
     first: 17,
     last: 22,
   },

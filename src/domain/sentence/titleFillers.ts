@@ -22,7 +22,7 @@ const HESITATION = regex`^(?:(?:[嗯呃哦噢哎喂]|那个|对了|然后|就是
 const LEAD_IN_AROUND_CUT = regex`${CHINESE_SET_VERB}${CUT}+${CHINESE_ALARM}(?!我)|提醒${CUT}+我`;
 const REQUEST_QUESTION_MARK = regex`\?(?= *$)(?<=\b(?:can|could|would) you .*)`;
 const OPENING_CHINESE_LEAD_IN = regex`(?<=^|[${CUT} ,.;:!。、])[要再]?(?:${CHINESE_LEAD_IN})+(?:${MUST}|该)?`;
-const CLOSING_CHINESE_LEAD_IN = regex`(?:${CHINESE_LEAD_IN}|(?<![说道声句])谢谢)[哦啊呀吧哈]?${TITLE_END}`;
+const CLOSING_CHINESE_LEAD_IN = regex`(?:${CHINESE_LEAD_IN}|(?<![说道声句下个发写回])谢谢)[哦啊呀吧哈]?${TITLE_END}`;
 const SPEAKER_BEFORE_CUT = regex`${TITLE_START}(?:我们?(?:想|要|打算|计划|准备)?|(?:请|麻烦)你?)(?=${CUT})`;
 const CHINESE_AUXILIARY = regex`${TITLE_START}(?:(?<=${CUT})我?(?:需?${MUST}|得(?=去)|是(?!否|不是))|我想|提醒(?=:|${CUT}|$))`;
 const ENGLISH_LEAD_IN_WITH_LINK = regex`${ENGLISH_LEAD_IN}(?:(?: +(?:for|to)(?= ${CUT}))?[${CUT} ,]*\b(?:to|about|that|of|for|as)\b)?`;

@@ -6,6 +6,10 @@ describe('time words that describe the subject stay in the title', () => {
     双11买的东西退掉
     周五要用的材料打印好
     明天要交的作业今晚8点写 | 明天要交的作业写 | 01-07 20:00
+    把周五开会的录音整理了
+    星期天的事跟老李说一声
+    九点的那个会的纪要补一下
+    双十二凑单清单
     每小时工资算一下
     问一下每天多少钱
     问问明天上不上课
@@ -42,6 +46,7 @@ describe('a yearly date is its next occurrence, and the title says yearly', () =
   testSentences(`
     每年3月5日上午9点交车险 | 每年交车险 | 03-05 09:00
     每年的5月20日结婚纪念日 | 每年结婚纪念日 | 05-20 09:00
+    每年春节回家 | 每年回家 | 02-06 09:00
     每年农历九月十二奶奶生日 | 每年奶奶生日 | 10-11 09:00
     renew domain every year on May 5 | renew domain every year | 05-05 09:00
   `);
@@ -104,6 +109,13 @@ describe('colloquial and abbreviated times', () => {
     跨年夜晚上十点出门 | 出门 | 12-31 22:00
     待会儿四点去拿快递 | 去拿快递 | 01-07 16:00
     11点45点外卖 | 点外卖 | 01-07 11:45
+    供应商来访，下周二 10:30，一楼大厅 | 供应商来访，一楼大厅 | 01-12 10:30
+    过俩小时再测一次血糖 | 再测一次血糖 | 01-07 12:20
+    过20分钟量一次体温 | 量一次体温 | 01-07 10:40
+    后半夜三点换尿不湿 | 换尿不湿 | 01-08 03:00
+    下午两点半年终盘点 | 年终盘点 | 01-07 14:30
+    三点半导师见面 | 导师见面 | 01-07 15:30
+    每天早起六点半喝温水 | 早起喝温水 | 1 day from 01-08 06:30
     明天7.30起床 | 起床 | 01-08 07:30
     后天早晨五点来钟去赶集 | 去赶集 | 01-09 05:00
     两个月后的今天上午9点换滤芯 | 换滤芯 | 03-07 09:00
@@ -116,5 +128,23 @@ describe('colloquial and abbreviated times', () => {
     tomorrow 7.15 bus to the airport | bus to the airport | 01-08 07:15
     tomorrow pm call bank | call bank | 01-08 15:00
     vet appointment Wed 20th at 2pm | vet appointment | 01-20 14:00
+  `);
+});
+
+describe('words that only resemble a routine or a time', () => {
+  testSentences(`
+    明天8点问一下班主任 | 问一下班主任 | 01-08 08:00
+    明天发放学生证 | 发放学生证 | 01-08 09:00
+    明天午睡前吃药 | 午睡前吃药 | 01-08 12:00
+    明天带午饭 | 带午饭 | 01-08 09:00
+    明天内蒙古出差 | 内蒙古出差 | 01-08 09:00
+    明天跟小王说谢谢 | 跟小王说谢谢 | 01-08 09:00
+    明天2000字作文 | 2000字作文 | 01-08 09:00
+    周一到周五晚上8点复习考试 | 复习考试 | weekdays 12345 from 01-07 20:00
+    每日鲜语买两瓶
+    24点游戏的代码写完
+    还有5分钟的视频没剪
+    book dinner with Tom tomorrow | book dinner with Tom | 01-08 09:00
+    tomorrow 10 km run | 10 km run | 01-08 09:00
   `);
 });

@@ -37,7 +37,7 @@ const COUNTED_NOUN = matchAnyOf(`
 
 const QUARTERS = '[一1三3]刻钟?';
 const TWO_DIGIT_MINUTES = source`(?:\d{2}(?!\d)|零[一二三四五六七八九\d]|[二三四五六七八九]?十[一二三四五六七八九]?)`;
-const MINUTES = `(?:半(?![导岛决价程]|年|天|个?小时)钟?|${QUARTERS}|过?零?${SMALL_NUMBER} *分(?:钟(?=$|提醒|叫|的时候)|(?![钟享析配]))|${TWO_DIGIT_MINUTES}(?!${NUMERAL_CHARACTER}| *(?:${MEASURE_WORD}|分钟|点(?!外卖|[餐菜名]))))`;
+const MINUTES = `(?:半(?!岛|导体|决赛|价(?!格)|程马|年[度报总]|天的?假|个?小时)钟?|${QUARTERS}|过?零?${SMALL_NUMBER} *分(?:钟(?=$|提醒|叫|的时候)|(?![钟享析配]))|${TWO_DIGIT_MINUTES}(?!${NUMERAL_CHARACTER}| *(?:${MEASURE_WORD}|分钟|点(?!外卖|[餐菜名]))))`;
 const HOUR = `(?<!${NUMERAL_CHARACTER}|[第.])(${SMALL_NUMBER}) *`;
 const MINUTES_TO_HOUR = `差 *(${QUARTERS}|${SMALL_NUMBER} *分?钟?)`;
 

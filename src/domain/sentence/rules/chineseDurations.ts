@@ -67,7 +67,7 @@ export const CHINESE_DURATION_RULES: PhraseRule[] = [
     ],
   },
   {
-    pattern: regex`(?:(?:^|再)等|^还有|隔|再?(?<![点超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})`,
+    pattern: regex`(?:(?:^|再)等|^还有|隔|再?(?<![点超不经度错去学住做用来见看待])过)个? *(${CHINESE_DURATION})(?!钟?的(?!时候))`,
     readFacts: ([, duration], today) => [
       createDelay(parseChineseDuration(duration), today),
     ],

@@ -25,7 +25,7 @@ const PERIOD_WORDS: [DayPeriod, string][] = [
   ['noon', '中午|正午|晌午|午间(?!新闻)'],
   ['afternoon', '下午|午后|后晌'],
   ['dusk', '傍晚|黄昏'],
-  ['lateNight', '半夜|午夜(?!场)|深夜(?!食堂)'],
+  ['lateNight', '[前后]?半夜|午夜(?!场)|深夜(?!食堂)'],
   [
     'evening',
     `夜?晚上|晚间(?!新闻)|夜里|夜晚|夜间(?!模式)|${AFTER_DAY}[晚夜](?![餐饭点会宴些班课宵市]|自习)|[晚夜]${BEFORE_CLOCK}`,

@@ -4,7 +4,12 @@ import {
   SATURDAY,
   SUNDAY,
 } from '../dayFacts';
-import { CHINESE_NUMBER, parseChineseNumber, SMALL_NUMBER } from '../numbers';
+import {
+  CHINESE_NUMBER,
+  NUMERAL_CHARACTER,
+  parseChineseNumber,
+  SMALL_NUMBER,
+} from '../numbers';
 import { regex, REPEAT_MARK } from '../patterns';
 import { UNRESOLVABLE } from '../phrase';
 import type { PhraseRule } from '../phrase';
@@ -82,7 +87,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
   },
   {
     // Several weekdays repeat even without 每: 周一到周五, but not 周三周四出差.
-    pattern: regex`([这本下上]个?)?${WEEK}(${WEEKDAY_LIST})(?=(.*(?:出差|[请放休]假|旅[游行]|考试))|)`,
+    pattern: regex`([这本下上]个?)?${WEEK}(${WEEKDAY_LIST})(?=((?:要?[去在到].{0,4})?(?:出差|[请放休]假|旅[游行]|考试))|)`,
     readFacts: ([, weekOffset, list, singleEvent]) => {
       const weekdays = parseChineseWeekdays(list);
       return !weekOffset && !singleEvent && weekdays.length > 1
@@ -118,7 +123,7 @@ export const CHINESE_REPEAT_RULES: PhraseRule[] = [
   },
   {
     // 两小时一次, 三天浇一次花
-    pattern: regex`(?<![点月周期拜])(${CHINESE_DURATION})(?=[^ ,\d后前内]{0,3}[一1]次)`,
+    pattern: regex`(?<![点月周期拜]|过${NUMERAL_CHARACTER}*)(${CHINESE_DURATION})(?=[^ ,\d后前内再]{0,3}[一1]次)`,
     readFacts: ([, duration]) => [
       createInterval(parseChineseDuration(duration)),
     ],

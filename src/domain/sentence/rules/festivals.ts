@@ -8,7 +8,7 @@ import { toDateParts } from '../../time/dayNumber';
 import { createAnnualDay } from '../dayFacts';
 import { CLAUSE_START } from '../leadIns';
 import { SMALL_NUMBER } from '../numbers';
-import { matchAnyOf, regex, source } from '../patterns';
+import { matchAnyOf, regex, REPEAT_MARK, source } from '../patterns';
 import type { Fact, PhraseRule } from '../phrase';
 import { CHINESE_DURATION } from './chineseDurations';
 import { findByWord, joinWords } from '../wordTable';
@@ -101,14 +101,14 @@ const ENGLISH_FESTIVAL = source`(?:the )?\b(${joinWords(ENGLISH_FESTIVALS)})\b`;
 /** After one of these the festival is a topic or a season, not a day. */
 const TOPIC_SUFFIX = matchAnyOf(`
   节 [之以]?[前后] 期间 [长放]?假 快乐 礼[物品盒] 活动 晚会 联欢 档 旅[游行]攻略 攻略 计划 安排 值班表 海报
-  方案 祝福 红包 购物清单 清单 菜单 预算 总结 手抄报 作文 粥 蒜 轻 广场 路 大道 [车机]票 火车票 促销 福利
+  方案 祝福 红包 .{0,2}清单 菜单 预算 总结 手抄报 作文 粥 蒜 轻 广场 路 大道 [车机]票 火车票 促销 福利
   (?:出[游行]|旅[游行]|回家)?的(?!时候)
 `);
 
 export const FESTIVAL_RULES: PhraseRule[] = [
   ...[
     regex`(?<![周期拜十])${CHINESE_FESTIVAL}(?:[那当这]一?天|(?= *(?:的?前${CHINESE_DURATION}|[早晚]上|[上中下]午|凌晨|夜|[早晚]?${SMALL_NUMBER}[点:])))`,
-    regex`(?:${CLAUSE_START}|(?<=[今明每\d]年))${CHINESE_FESTIVAL}(?!${TOPIC_SUFFIX})`,
+    regex`(?:${CLAUSE_START}|(?<=[今明\d]年|${REPEAT_MARK}))${CHINESE_FESTIVAL}(?!${TOPIC_SUFFIX})`,
   ].map((pattern): PhraseRule => ({
     pattern,
     readFacts: ([, name]) => [findByWord(CHINESE_FESTIVALS, name)],

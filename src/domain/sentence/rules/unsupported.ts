@@ -46,7 +46,7 @@ export const UNSUPPORTED_RULES: PhraseRule[] = [
   regex`(?<![${DAY_MARK}${REPEAT_MARK}].*)(?:${UNKNOWN_CHINESE_DAY}|${UNKNOWN_ENGLISH_DAY})(?=[ 的]*(?:at )?[${PERIOD_MARK}${CLOCK_MARK}])(?!.*[${DAY_MARK}${REPEAT_MARK}])`,
   regex`(?<=${DAY_MARK}) after next|\b(?:easter|nxt)(?= ${DAY_MARK})|\bnight before\b`,
   // An hour without its unit: "tomorrow 9 meeting", 明天0830.
-  regex`(?<=[${DAY_MARK}${PERIOD_MARK}] *(?:at |half )?)(?<!${CLOCK_MARK}.*)(?:[012]\d[03]0\b|\d{1,2}(?= (?![a-z]+s\b)))(?!.*${CLOCK_MARK})`,
+  regex`(?<=[${DAY_MARK}${PERIOD_MARK}] *(?:at |half )?)(?<!${CLOCK_MARK}.*)(?:[012]\d[03]0\b(?![元块字米])|\d{1,2}(?= (?![a-z]+s\b|min|hour|km|mile)[a-z]))(?!.*${CLOCK_MARK})`,
   // Working hours in shorthand: 早9晚6.
   regex`早${SMALL_NUMBER}晚${SMALL_NUMBER}`,
   // Alternatives.
