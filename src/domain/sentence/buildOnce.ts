@@ -16,17 +16,21 @@ import { resolveStart } from './resolveStart';
 /** How far ahead an hour without am or pm is read as one in the current night. */
 const NIGHT_LOOKAHEAD_MINUTES = 3 * 60;
 const LAST_NIGHT_HOUR = 2;
+const DAYTIME_ACTIVITY =
+  /[开例组]会|会议|上[课班]|[面考]试|午饭|吃饭|\b(?:meeting|seminar|lecture|class|interview|exam|appointment|lunch)\b/;
 
 /** At 23:00, 12点 and 1点 are in the coming hours, not at noon the next day. */
 const preferCurrentNight = (
   facts: Fact[],
   minutes: number[],
+  text: string,
   { now, zone }: TimeContext,
 ): number[] => {
   const clock = findFact(facts, 'clock')?.clock;
   if (
     clock?.notation !== 'plain' ||
     clock.hour > 12 ||
+    DAYTIME_ACTIVITY.test(text) ||
     hasFact(facts, ...DAY_KINDS, 'period')
   ) {
     return minutes;
@@ -56,6 +60,7 @@ const subtractDuration = (
 export const buildOnce = (
   phrases: PhraseWithRole[],
   minutes: number[],
+  text: string,
   time: TimeContext,
 ): OnceSchedule | null => {
   const facts = collectFactsByRole(phrases, 'at');
@@ -73,7 +78,7 @@ export const buildOnce = (
   }
   const start = resolveStart(
     facts,
-    preferCurrentNight(facts, minutes, time),
+    preferCurrentNight(facts, minutes, text, time),
     time,
   );
   // A past day dates something else, as in 订单号2024-01-15.

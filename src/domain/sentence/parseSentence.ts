@@ -45,7 +45,7 @@ export const parseSentence = (
   }
   const schedule = hasFact(facts, ...REPEAT_KINDS)
     ? buildRepeat(phrases, minutes, time)
-    : buildOnce(phrases, minutes, time);
+    : buildOnce(phrases, minutes, normalizedText, time);
   return schedule
     ? { title: extractTitle(text, normalizedText, phrases), schedule }
     : unscheduled;

@@ -32,6 +32,8 @@ describe('just after midnight', () => {
     flight tomorrow at 7am
     明天下午3点开会 | 开会 | 01-09 15:00
     一点关电脑 | 关电脑 | 01-08 01:00
+    两点开会 | 开会 | 01-08 14:00
+    seminar at 2 in room 5 | seminar in room 5 | 01-08 14:00
     两点前必须睡 | 必须睡 | 01-08 02:00
     3点开会 | 开会 | 01-08 15:00
     早上7点出发 | 出发 | 01-08 07:00

@@ -26,7 +26,7 @@ const BEIJING_OFFSET_MS = 8 * HOUR_MS;
 
 /** A number before one of these is a quantity, not the minutes of a time. */
 const MEASURE_WORD = matchAnyOf(`
-  个 位 人 名 号 楼 层 路 次 斤 克 元 块 万 亿 折 倍 度 米 升 岁 寸 页 份 片 粒 公[里斤] 千[米克] 毫[升米克] 厘米 小时 版 %
+  个 位 人 名 号 楼 层 路(?![演考]) 次 斤 克 元(?![旦宵]) 块 万(?!达) 亿 折 倍 度 米 升(?![旗级学]) 岁 寸 页 份 片 粒 公[里斤] 千[米克] 毫[升米克] 厘米 小时 版 %
 `);
 
 /** Nouns that 点 counts as "points": 三点建议. */

@@ -71,10 +71,13 @@ const MONTH_BOUNDARY = '(月?[底末初]|最后一天|第一天)';
 
 export const CHINESE_DAY_RULES: PhraseRule[] = [
   {
-    pattern: regex`(?:[公阳]历)?(?:(${YEAR}) *年 *)?(${SMALL_NUMBER}) *月份? *(${SMALL_NUMBER})(?: *[日号]|(?! *[点:个次天]))`,
+    pattern: regex`(?:[公阳]历)?(?:(${YEAR}) *年 *)?(${SMALL_NUMBER}|(?<!${NUMERAL_CHARACTER})元) *月份? *(${SMALL_NUMBER})(?: *[日号]|(?! *[点:个次天]))`,
     readFacts: ([, year, month, day]) => {
       const fullYear = year.length === 2 ? `20${year}` : year;
-      return [readCalendarDate(`${year && `${fullYear}年`}${month}月${day}日`)];
+      const monthNumeral = month.replace('元', '一');
+      return [
+        readCalendarDate(`${year && `${fullYear}年`}${monthNumeral}月${day}日`),
+      ];
     },
   },
   {

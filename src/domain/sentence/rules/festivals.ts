@@ -101,7 +101,7 @@ const ENGLISH_FESTIVAL = source`(?:the )?\b(${joinWords(ENGLISH_FESTIVALS)})\b`;
 /** After one of these the festival is a topic or a season, not a day. */
 const TOPIC_SUFFIX = matchAnyOf(`
   节 [之以]?[前后] 期间 [长放]?假 快乐 礼[物品盒] 活动 晚会 联欢 档 旅[游行]攻略 攻略 计划 安排 值班表 海报
-  方案 祝福 红包 .{0,2}清单 菜单 预算 总结 手抄报 作文 粥 蒜 轻 广场 路 大道 [车机]票 火车票 促销 福利
+  贺卡 方案 祝福 红包 .{0,2}清单 菜单 预算 总结 手抄报 作文 粥 蒜 轻 广场 路 大道 [车机]票 火车票 促销 福利
   (?:出[游行]|旅[游行]|回家)?的(?!时候)
 `);
 
