@@ -9,7 +9,7 @@ import {
   toMinutes,
 } from './durations';
 import { collectFactsByRole, DAY_KINDS, findFact, hasFact } from './phrase';
-import type { Duration, PhraseWithRole } from './phrase';
+import type { Duration, Fact, PhraseWithRole } from './phrase';
 import { toMinuteOfDay } from './resolveMinutes';
 import { resolveStart } from './resolveStart';
 
