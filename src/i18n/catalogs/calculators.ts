@@ -163,7 +163,7 @@ export const calculators = defineCatalog({
       breakLength_other: '连休 {{count}} 天',
       leaveDay: '请假',
       takeLeave: '请假日期',
-      stillWorking: '仍需补班',
+      stillWorking: '仍需上班',
       option: '方案 {{position}}/{{total}}',
       previousOption: '{{name}}的上一个方案',
       nextOption: '{{name}}的下一个方案',

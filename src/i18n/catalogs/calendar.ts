@@ -15,7 +15,7 @@ export const calendar = defineCatalog({
       label: 'Lunar date',
       month: 'Month {{month}}',
       leapMonth: 'Leap month {{month}}',
-      date: '{{month}}, day {{day}}',
+      date: '{{month}}, day\u00A0{{day}}',
       dateWithYear: '{{date}}, {{year}}',
       labelled: 'Lunar: {{date}}',
       stemBranch: '{{stem}}-{{branch}}',
@@ -87,9 +87,9 @@ export const calendar = defineCatalog({
   zh: {
     ...calendarNames.zh,
     year: '{{year}}年',
-    days_other: '{{count}} 天',
-    daysAhead_other: '还有 {{count}} 天',
-    daysAgo_other: '已过 {{count}} 天',
+    days_other: '{{count}}\u00A0天',
+    daysAhead_other: '还有 {{count}}\u00A0天',
+    daysAgo_other: '已过 {{count}}\u00A0天',
     lunar: {
       label: '农历',
       month: '{{month}}月',
@@ -133,7 +133,7 @@ export const calendar = defineCatalog({
     },
     legend: {
       off: '放假',
-      makeUp: '补班',
+      makeUp: '调休上班',
       tollFree: '高速免费',
       countdown: '倒数日',
       task: '任务',

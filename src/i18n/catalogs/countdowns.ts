@@ -37,7 +37,7 @@ export const countdowns = defineCatalog({
     title: '倒数日',
     add: '添加倒数日',
     addFromDate: '添加为倒数日',
-    daysLeft_other: '还有 {{count}} 天',
+    daysLeft_other: '还有 {{count}}\u00A0天',
     yearly: '每年',
     empty: {
       title: '还没有倒数日',
@@ -47,7 +47,7 @@ export const countdowns = defineCatalog({
     editor: {
       newTitle: '新建倒数日',
       editTitle: '编辑倒数日',
-      titlePlaceholder: '考试、旅行、生日…',
+      titlePlaceholder: '考试、旅行、生日……',
       targetDate: '目标日期',
       repeatYearly: '每年重复',
       lunar: '按农历',
@@ -56,7 +56,7 @@ export const countdowns = defineCatalog({
         '没有这个闰月的年份按同名的普通月份算；没有三十的月份按廿九算。',
       notices: '在 {{time}} 提醒我',
       onTheDay: '当天',
-      daysBefore_other: '提前 {{count}} 天',
+      daysBefore_other: '提前 {{count}}\u00A0天',
     },
     delete: {
       title: '删除这个倒数日？',

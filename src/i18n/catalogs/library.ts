@@ -81,15 +81,15 @@ export const library = defineCatalog({
     position: '第 {{order}} 篇，共 {{total}} 篇',
     appreciation: '赏析',
     memorise: '背诵这篇',
-    openReview: '查看复习计划',
+    openReview: '查看复习进度',
     authority: '核对依据',
     disclaimer: '本文由 AI 模型撰写，仅供参考，请以专业意见和最新规定为准。',
     previous: '上一篇',
     next: '下一篇',
     loadFailed: '这篇文章暂时无法打开。',
     locked: {
-      hint: '前 {{freeCount}} 篇免费阅读，开通 VIP 可阅读全部 {{total}} 篇原文与赏析。',
-      action: '开通 VIP 解锁',
+      hint: '前 {{freeCount}} 篇免费阅读，订阅 VIP 可阅读全部 {{total}} 篇原文与赏析。',
+      action: '订阅 VIP 解锁',
     },
     notFound: {
       title: '找不到这篇文章',

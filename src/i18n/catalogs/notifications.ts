@@ -72,7 +72,7 @@ export const notifications = defineCatalog({
   zh: {
     task: {
       due: '{{time}} 到点了',
-      snooze: '{{time}} 的提醒，稍后时间已到',
+      snooze: '{{time}} 的提醒已推迟到现在',
       followUp: '{{time}} 的提醒还没有完成',
     },
     reviewStage: '该复习了：第 {{stage}} 次，共 {{total}} 次',
@@ -101,7 +101,7 @@ export const notifications = defineCatalog({
     missed_other: '有 {{count}} 项提醒未能按时送达',
     makeUpDay: {
       title: '明天调休上班',
-      body: '明天是周末补班日，记得定好闹钟。',
+      body: '明天虽是周末，但要上班，记得定好闹钟。',
     },
     tollFreeStart: {
       title: '明天起高速免费',

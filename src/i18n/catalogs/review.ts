@@ -141,7 +141,7 @@ export const review = defineCatalog({
     },
     detail: {
       title: '复习详情',
-      extraBefore: '加练：{{time}}，「{{title}}」的前一晚',
+      extraBefore: '加练：{{time}}，“{{title}}”的前一晚',
       extraDone: '已加练 · {{time}}',
       stages: '复习进度',
       started: '开始时间',
@@ -154,7 +154,7 @@ export const review = defineCatalog({
       history: '复习记录',
       reviewedEvent: '完成第 {{stage}} 次复习',
       forgotEvent: '忘记了，从头开始',
-      showEarlier: '显示更早的记录',
+      showEarlier: '查看更早的记录',
     },
     editor: {
       newTitle: '新建记忆内容',
@@ -171,7 +171,7 @@ export const review = defineCatalog({
       countdown: '关联倒数日',
       countdownHint: '在它前一天的 {{time}} 加练一次，原有的复习安排不变。',
       noCountdown: '不关联',
-      noCountdowns: '还没有即将到来的倒数日，可在「今日」页添加。',
+      noCountdowns: '还没有即将到来的倒数日，可在“今日”页添加。',
       search: '搜索倒数日',
       noMatch: '即将到来的倒数日中没有这个标题。',
       moreMatches:
@@ -188,7 +188,7 @@ export const review = defineCatalog({
       finishedTitle: '全部复习完了',
       skippedTitle: '本轮复习结束',
       emptyTitle: '暂时没有要复习的',
-      skippedHint: '跳过的内容仍留在「待复习」中。',
+      skippedHint: '跳过的内容仍留在“待复习”中。',
       nextHint: '下次复习：{{time}}',
       noNextHint: '目前没有进行中的记忆内容。',
     },

@@ -87,7 +87,7 @@ export const special = defineCatalog({
   zh: {
     phase: { work: '工作', rest: '休息', paused: '已暂停' },
     timing_other:
-      '工作 {{workMin}} 分钟 · 休息 {{restMin}} 分钟 · {{count}} 轮',
+      '工作 {{workMin}} 分钟 · 休息 {{restMin}} 分钟 · {{count}}\u00A0轮',
     total: '共 {{duration}}',
     endsAt: '{{time}} 结束',
     plans: {
@@ -146,7 +146,7 @@ export const special = defineCatalog({
       hint: '图表、累计时长与连续天数',
       thisWeek: '本周',
       streak: '连续',
-      days_other: '{{count}} 天',
+      days_other: '{{count}}\u00A0天',
       runs_other: '{{count}} 次',
       period: '统计周期',
       unit: { day: '按日', week: '按周' },

@@ -29,7 +29,7 @@ export const today = defineCatalog({
   },
   zh: {
     openCalendar: '打开日历',
-    holidayLength_other: '放假 {{count}} 天',
+    holidayLength_other: '放假 {{count}}\u00A0天',
     lunarYear: '干支生肖',
     status: '今日安排',
     nextHoliday: '距{{name}}假期{{distance}}',

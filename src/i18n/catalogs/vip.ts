@@ -60,7 +60,7 @@ export const vip = defineCatalog({
   zh: {
     status: { free: '免费版', vip: 'VIP 会员', unverified: 'VIP 待确认' },
     details: {
-      free: '可用 {{tasks}} 个任务、{{memoryItems}} 条记忆内容、{{specialPlans}} 个工作休息计划和 {{essays}} 篇古文',
+      free: '可用 {{tasks}} 个任务、{{memoryItems}} 项记忆内容、{{specialPlans}} 个工作休息计划和 {{essays}} 篇古文',
       expires: '{{date}}到期',
       renewsAbout: '预计 {{date}}续费',
       noExpiry: '生效中，具体日期请在“管理订阅”中查看。',
@@ -85,7 +85,7 @@ export const vip = defineCatalog({
       tagline: '计划与学习，不再受数量限制。',
       limits: {
         essays: '前 {{limit}} 篇古文可免费阅读，这一篇需要 VIP。',
-        memoryItems: '免费版最多可有 {{limit}} 条进行中的记忆内容，已达上限。',
+        memoryItems: '免费版最多可有 {{limit}} 项进行中的记忆内容，已达上限。',
         specialPlans: '免费版最多可有 {{limit}} 个工作休息计划，已达上限。',
         tasks: '免费版最多可有 {{limit}} 个进行中的任务，已达上限。',
       },
