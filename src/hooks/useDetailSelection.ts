@@ -1,3 +1,4 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import {
   type ParamListBase,
   useFocusEffect,
@@ -6,9 +7,9 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { readTextParam } from '../navigation/readTextParam';
 import { useIsWide } from './useAppWidth';
+import { useBackAction } from './useBackAction';
 
 /**
  * Keeps a master/detail screen's selection in the route's `id` parameter. A
@@ -24,7 +25,7 @@ export const useDetailSelection = () => {
   const selectDetail = useCallback(
     (id: string) =>
       isWide || selectedId !== undefined
-        ? navigation.setParams({ id })
+        ? navigation.replaceParams({ id })
         : navigation.push(routeName, { id }),
     [isWide, navigation, routeName, selectedId],
   );
@@ -34,31 +35,34 @@ export const useDetailSelection = () => {
     if (routes[index - 1]?.name === routeName) {
       navigation.goBack();
     } else {
-      navigation.setParams({ id: undefined });
+      navigation.replaceParams({});
     }
   }, [navigation, routeName]);
 
+  // A press on the selected tab pops its stack, which leaves a first route's detail open.
   useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || isWide || selectedId === undefined) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          closeDetail();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [closeDetail, isWide, selectedId]),
+    useCallback(
+      () =>
+        navigation
+          .getParent<BottomTabNavigationProp<ParamListBase>>()
+          .addListener('tabPress', () => {
+            if (navigation.getState().index === 0) {
+              closeDetail();
+            }
+          }),
+      [closeDetail, navigation],
+    ),
+  );
+
+  const onDetailBack = useBackAction(
+    selectedId === undefined ? undefined : closeDetail,
   );
 
   return {
     selectedId,
     selectDetail,
-    closeDetail,
+    closeDetail: onDetailBack ?? closeDetail,
     /** The detail page's back action; absent when the list is beside it. */
-    onDetailBack: isWide ? undefined : closeDetail,
+    onDetailBack,
   };
 };

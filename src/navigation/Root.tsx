@@ -51,9 +51,10 @@ export const Root = () => {
       onReady={storeRouteName}
       onStateChange={storeRouteName}
     >
-      <RootNavigator />
-      <PermissionPrompt />
-      <ToastHost />
+      <ToastHost>
+        <RootNavigator />
+        <PermissionPrompt />
+      </ToastHost>
     </NavigationContainer>
   );
 };

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import {
   MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
   RADIUS,
   SHADOW,
   SPACING,
@@ -23,6 +24,11 @@ export const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       gap: 2,
       minHeight: 70,
+    },
+    compactTab: {
+      flexDirection: 'row',
+      gap: SPACING.xs,
+      minHeight: MIN_TOUCH_SIZE,
     },
     icon: {
       paddingHorizontal: SPACING.md,

@@ -5,11 +5,13 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Platform, View } from 'react-native';
+import { useContext } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../components/Button/Touchable';
 import { Icon } from '../components/Icon/Icon';
 import { RootBanner } from '../components/Shell/RootBanner';
 import { AppText } from '../components/Text/AppText';
+import { ToastInsetContext } from '../components/Toast/ToastInsetContext';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useStyles } from '../hooks/useStyles';
@@ -28,10 +30,18 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 /** Five labels must fit across the narrowest phone. */
 const MAX_LABEL_FONT_SCALE = 1.15;
 
+/** A low, wide window, such as a phone in landscape, puts each label beside its icon. */
+const MIN_HEIGHT_FOR_STACKED_TABS = 480;
+const MIN_WIDTH_FOR_COMPACT_TABS = 600;
+
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles(createStyles);
   const { t } = useLocalizer();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const setToastInset = useContext(ToastInsetContext);
+  const { width, height } = useWindowDimensions();
+  const isCompact =
+    height < MIN_HEIGHT_FOR_STACKED_TABS && width >= MIN_WIDTH_FOR_COMPACT_TABS;
 
   // Android shrinks the app for the keyboard, which would lift the bar above it.
   if (isKeyboardVisible && Platform.OS === 'android') {
@@ -39,8 +49,10 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   }
   return (
     <View>
-      <RootBanner />
-      <RunningStrip />
+      <View onLayout={event => setToastInset(event.nativeEvent.layout.height)}>
+        <RootBanner />
+        <RunningStrip />
+      </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
@@ -63,10 +75,13 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
                 key={route.key}
                 role="tab"
                 aria-selected={isSelected}
-                style={styles.tab}
+                style={[styles.tab, isCompact && styles.compactTab]}
                 onPress={handlePress}
               >
-                <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+                <View
+                  collapsable={false}
+                  style={[styles.icon, isSelected && styles.selectedIcon]}
+                >
                   <Icon icon={TAB_ICONS[name]} color={color} />
                 </View>
                 <AppText

@@ -3,8 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LimitName } from '../domain/vip/freeLimits';
 import type { Countdown } from '../types/countdown';
 
+export const ORIGIN_TABS = ['Today', 'ReviewTab', 'ToolsTab'] as const;
+
+/** `originTab` is the tab that opened the route and that Back returns to. */
+type OriginParams = { originTab?: (typeof ORIGIN_TABS)[number] };
+
 /** A master/detail route. `id` selects the detail; see `useDetailSelection`. */
-type DetailParams = { id?: string } | undefined;
+type DetailParams = (OriginParams & { id?: string }) | undefined;
 
 export type ReviewStackParams = {
   Review: DetailParams;
@@ -17,7 +22,7 @@ export type TasksStackParams = { Tasks: DetailParams };
 export type ToolsStackParams = {
   Tools: undefined;
   Special: DetailParams;
-  Holidays: { month?: string; day?: string } | undefined;
+  Holidays: (OriginParams & { month?: string; day?: string }) | undefined;
   LeavePlanner: undefined;
   Span: { from?: string; to?: string } | undefined;
   Offset: { from?: string; days?: string } | undefined;

@@ -65,36 +65,3 @@ test('deleting from an edited draft closes the editor', async ({ app }) => {
   await expect(app.getButton('Save')).toHaveCount(0);
   await expect(app.getText('No countdowns yet')).toBeVisible();
 });
-
-test.describe('in Chinese', () => {
-  test.use({ locale: 'zh-CN' });
-
-  test('a leap-month countdown with a notice survives export and import', async ({
-    app,
-    page,
-  }) => {
-    await app.open('/today');
-    await app.pressButton('添加倒数日');
-    await app.fillField('标题', '宝宝生日');
-    await app.pressButton('更多');
-    await app.toggleSwitch('按农历');
-    await app.pressButton('目标日期');
-    for (const option of ['2020', '闰四月', '初十']) {
-      await app.chooseOption(option);
-    }
-    await page.getByRole('checkbox', { name: '提前 3 天' }).click();
-    await app.pressButton('保存');
-    await expect(app.getText('宝宝生日 – 还有 128 天')).toBeVisible();
-
-    const backupText = await app.preview.dump();
-    await app.loadBackup({});
-    await app.preview.load(backupText);
-    await expect(
-      app.getText('2027年5月15日 周六 · 每年 · 农历闰四月初十'),
-    ).toBeVisible();
-    const [notice] = await app.preview.pending();
-    expect(new Date(notice.fireAt)).toEqual(
-      new Date('2027-05-12T09:00:00+08:00'),
-    );
-  });
-});

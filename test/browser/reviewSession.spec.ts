@@ -91,13 +91,13 @@ for (const [locale, texts] of Object.entries(TEXTS_BY_LOCALE)) {
         countdowns: [{ id: 'exam', title: 'Exam', targetDate: '2027-01-17' }],
         memoryItems: [{ ...DUE_ITEMS[0], stage: 8, countdownId: 'exam' }],
       });
-      await app.preview.load(await app.preview.dump());
+      await app.reimportBackup();
       await expect(app.getText(texts.extra)).toBeVisible();
 
       await app.pressButton(texts.start);
       await app.pressButton(texts.reviewed);
       await app.pressButton(texts.done);
-      await app.preview.load(await app.preview.dump());
+      await app.reimportBackup();
 
       await expect(app.getText(texts.allReviewsDone)).toBeVisible();
     });

@@ -66,7 +66,7 @@ test('tapping a notification opens its task from another tab', async ({
 }) => {
   await app.openTab('Tools');
   await app.preview.advance(HOUR_MS);
-  await app.getSystemBanner().getByRole('button', { name: /^Rent/ }).click();
+  await app.pressNotification(/^Rent/);
 
   await expect(app.getButton('Today 09:00 Not confirmed')).toBeVisible();
 });

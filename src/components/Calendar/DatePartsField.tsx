@@ -1,15 +1,10 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
-import { useStyles } from '../../hooks/useStyles';
 import type { LunarDate } from '../../types/time';
-import { Touchable } from '../Button/Touchable';
-import { createStyles } from '../Form/Field.styles';
 import { FieldGroup, type FieldGroupProps } from '../Form/FieldGroup';
-import { Icon } from '../Icon/Icon';
-import { AppText } from '../Text/AppText';
+import { PickerTrigger } from '../Form/PickerTrigger';
 import { DatePartsDialog, type DatePartsDialogProps } from './DatePartsDialog';
 
 type Props = FieldGroupProps &
@@ -27,31 +22,18 @@ export const DatePartsField = ({
   onChange,
   ...dialogProps
 }: Props) => {
-  const styles = useStyles(createStyles);
   const { t } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <FieldGroup label={label} error={error}>
-      <Touchable
-        aria-label={valueText === null ? label : `${label}: ${valueText}`}
-        style={[
-          styles.box,
-          styles.pickerButton,
-          error !== undefined && styles.invalid,
-        ]}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        <Icon
-          icon={dialogProps.calendar === 'lunar' ? Moon : CalendarIcon}
-          size="sm"
-        />
-        <AppText variant="input" color={valueText === null ? 'muted' : 'text'}>
-          {valueText ?? t('common.date')}
-        </AppText>
-      </Touchable>
+      <PickerTrigger
+        label={label}
+        icon={dialogProps.calendar === 'lunar' ? Moon : CalendarIcon}
+        valueText={valueText}
+        placeholder={t('common.date')}
+        isInvalid={error !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DatePartsDialog
           {...dialogProps}

@@ -27,6 +27,8 @@ export const SwipeRow = ({ confirmAction, deleteAction, children }: Props) => {
   // The row never stays open, so a recycled row carries no swipe state.
   const handleOpen = (direction: SwipeDirection) => {
     swipeable.current?.reset();
+    // Only `close` disables the tap recogniser, which competes with the row's buttons.
+    swipeable.current?.close();
     const isConfirm = direction === SwipeDirection.RIGHT;
     (isConfirm ? confirmAction : deleteAction).onPress();
   };

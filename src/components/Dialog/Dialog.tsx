@@ -28,7 +28,11 @@ export const Dialog = ({
   const styles = useStyles(createStyles);
   return (
     <DialogWindow title={title} onDismiss={onDismiss}>
-      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+      <View
+        collapsable={false}
+        style={styles.scrim}
+        onAccessibilityEscape={onDismiss}
+      >
         <View style={styles.dialog}>
           <AppText role="heading" variant="title" style={styles.title}>
             {title}

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -11,8 +12,15 @@ type Props = { title: string; onDismiss: () => void; children: ReactNode };
  */
 export const DialogWindow = ({ title, onDismiss, children }: Props) => {
   const isMotionReduced = useReducedMotion();
+  const navigation = useContext(NavigationContext);
 
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A link or a notification can replace the screen that opened the dialog.
+  useEffect(
+    () => navigation?.addListener('blur', onDismiss),
+    [navigation, onDismiss],
+  );
 
   if (Platform.OS === 'ios') {
     return (

@@ -22,6 +22,9 @@ const SLIDE_ANIMATION = { duration: 220 };
 /** Below this height, as on a phone in landscape, Save moves into the header. */
 const MIN_HEIGHT_FOR_FOOTER = 420;
 
+/** Must be positive: after a resize, the library ignores a target position of 0. */
+const MIN_TOP_GAP = SPACING.xxl;
+
 /** The library's handle announces itself as an English-only slider. */
 const SheetHandle = () => {
   const styles = useStyles(createStyles);
@@ -71,7 +74,11 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
   );
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={navigation.goBack}>
+    <View
+      collapsable={false}
+      style={styles.screen}
+      onAccessibilityEscape={navigation.goBack}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -79,8 +86,10 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
         onPress={navigation.goBack}
       />
       <View
-        style={[styles.sheetArea, { marginTop: insets.top + SPACING.xxl }]}
-        onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+        style={[styles.sheetArea, { marginTop: insets.top }]}
+        onLayout={event =>
+          setAvailableHeight(event.nativeEvent.layout.height - MIN_TOP_GAP)
+        }
       >
         {availableHeight > 0 && (
           <BottomSheet

@@ -8,7 +8,7 @@ import {
 type FormHost = {
   /** A bottom sheet needs its own input to follow the keyboard. */
   Input: ComponentType<TextInputProps>;
-  /** Scrolls a field into view when it gets an error. */
+  /** Scrolls a field into view, as when it gets an error. */
   revealField?: (field: HostInstance) => void;
 };
 

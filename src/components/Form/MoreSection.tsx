@@ -1,8 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { Button } from '../Button/Button';
+import { FormContext } from './FormContext';
+import { styles } from './MoreSection.styles';
 
 type Props = {
   /** True while a choice inside is in use, so that it cannot be out of sight. */
@@ -17,6 +20,22 @@ export const MoreSection = ({ isInUse, children }: Props) => {
   if (isInUse && !isExpanded) {
     setIsExpanded(true);
   }
+  const { revealField } = useContext(FormContext);
+  const fields = useRef<View>(null);
+  const shouldReveal = useRef(false);
+
+  const toggleFields = () => {
+    shouldReveal.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  };
+
+  const handleLayout = () => {
+    if (shouldReveal.current && fields.current) {
+      shouldReveal.current = false;
+      revealField?.(fields.current);
+    }
+  };
+
   return (
     <>
       <Button
@@ -26,9 +45,13 @@ export const MoreSection = ({ isInUse, children }: Props) => {
         isCompact
         aria-expanded={isExpanded}
         disabled={isInUse}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleFields}
       />
-      {isExpanded && children}
+      {isExpanded && (
+        <View ref={fields} style={styles.fields} onLayout={handleLayout}>
+          {children}
+        </View>
+      )}
     </>
   );
 };

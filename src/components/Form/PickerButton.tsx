@@ -1,15 +1,10 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useServices } from '../../hooks/useServices';
-import { useStyles } from '../../hooks/useStyles';
 import type { DatePickerProps } from '../../services/datePicker/DatePicker';
-import { Touchable } from '../Button/Touchable';
-import { Icon } from '../Icon/Icon';
-import { AppText } from '../Text/AppText';
-import { createStyles } from './Field.styles';
+import { PickerTrigger } from './PickerTrigger';
 
 type Props = Pick<DatePickerProps, 'label' | 'mode' | 'value'> & {
   /** Shows a prompt instead of `value`, which then only seeds the picker. */
@@ -27,16 +22,10 @@ export const PickerButton = ({
   isInvalid,
   onChange,
 }: Props) => {
-  const styles = useStyles(createStyles);
   const { DatePicker } = useServices();
   const { t, language, formatDay, formatMinute } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = mode === 'date' ? formatDay(value) : formatMinute(value);
-
-  const openPicker = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
 
   const handleConfirm = (pickedValue: number) => {
     setIsOpen(false);
@@ -45,16 +34,14 @@ export const PickerButton = ({
 
   return (
     <>
-      <Touchable
-        aria-label={isUnset ? label : `${label}: ${valueText}`}
-        onPress={openPicker}
-        style={[styles.box, styles.pickerButton, isInvalid && styles.invalid]}
-      >
-        <Icon icon={mode === 'date' ? CalendarIcon : ClockIcon} size="sm" />
-        <AppText variant="input" color={isUnset ? 'muted' : 'text'}>
-          {isUnset ? t(`common.${mode}`) : valueText}
-        </AppText>
-      </Touchable>
+      <PickerTrigger
+        label={label}
+        icon={mode === 'date' ? CalendarIcon : ClockIcon}
+        valueText={isUnset ? null : valueText}
+        placeholder={t(`common.${mode}`)}
+        isInvalid={isInvalid}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DatePicker
           mode={mode}

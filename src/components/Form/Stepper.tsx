@@ -19,7 +19,7 @@ type Props = {
 export const Stepper = ({ previous, next, children }: Props) => (
   <Row>
     <IconButton icon={ChevronLeft} variant="tinted" {...previous} />
-    <View aria-live="polite" style={styles.content}>
+    <View aria-live="polite" collapsable={false} style={styles.content}>
       {children}
     </View>
     <IconButton icon={ChevronRight} variant="tinted" {...next} />

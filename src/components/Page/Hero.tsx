@@ -4,10 +4,25 @@ import { useStyles } from '../../hooks/useStyles';
 import { AppText } from '../Text/AppText';
 import { createStyles } from './Hero.styles';
 
+type Figure = { label: string; value: string | number };
+
+/** A longer value wraps in a third of a phone's width. */
+const MAX_SHORT_VALUE_LENGTH = 9;
+
+const getValueVariant = (figures: Figure[]) => {
+  const values = figures.map(({ value }) => value);
+  if (values.every(value => typeof value === 'number')) {
+    return 'figure';
+  }
+  return values.every(value => String(value).length <= MAX_SHORT_VALUE_LENGTH)
+    ? 'section'
+    : 'row';
+};
+
 export type HeroProps = {
   /** Extra content on the blue block, above the figures. */
   heroContent?: ReactNode;
-  figures?: { label: string; value: string | number }[];
+  figures?: Figure[];
   /** The content of the card that overlaps the hero's lower edge. */
   overlap?: ReactNode;
 };
@@ -30,7 +45,7 @@ export const Hero = ({ heroContent, figures, overlap }: HeroProps) => {
                   style={[styles.figure, index > 0 && styles.dividedFigure]}
                 >
                   <AppText
-                    variant={typeof value === 'number' ? 'figure' : 'section'}
+                    variant={getValueVariant(figures)}
                     color="onFill"
                     isCentered
                   >

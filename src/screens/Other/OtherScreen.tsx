@@ -19,6 +19,7 @@ export const OtherScreen = () => {
   const openArticle = useArticleOpener(selectDetail);
   const article = selectedId ? findArticle(selectedId) : undefined;
   const [kind, setKind] = useState<ArticleKind>(article?.kind ?? 'essay');
+  const [query, setQuery] = useState('');
 
   // A link can select an article of the kind that the list is not showing.
   useEffect(() => {
@@ -50,7 +51,9 @@ export const OtherScreen = () => {
       master={
         <ArticleList
           kind={kind}
+          query={query}
           selectedId={selectedId}
+          onQueryChange={setQuery}
           onKindChange={setKind}
           onOpen={openArticle}
         />

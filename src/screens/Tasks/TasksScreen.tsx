@@ -1,4 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
 import { EmptyState } from '../../components/Card/EmptyState';
 import { MasterDetail } from '../../components/Layout/MasterDetail';
 import { Page } from '../../components/Page/Page';
@@ -17,9 +18,18 @@ export const TasksScreen = () => {
   const task = useAppSelector(state =>
     findById(selectTasks(state), selectedId),
   );
+  // A narrow layout unmounts the list while a linked detail is open.
+  const [text, setText] = useState('');
+
   return (
     <MasterDetail
-      master={<TaskList selectedId={selectedId} onSelect={selectDetail} />}
+      master={
+        <TaskList
+          quickAdd={{ text, onChangeText: setText }}
+          selectedId={selectedId}
+          onSelect={selectDetail}
+        />
+      }
       detail={
         task && (
           <TaskDetail

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsWide } from '../../hooks/useAppWidth';
+import { useBackAction } from '../../hooks/useBackAction';
 
 /** A tool page's back action; absent when the list of tools is beside it. */
-export const useToolBack = (): (() => void) | undefined => {
-  const navigation = useNavigation();
-  return useIsWide() ? undefined : navigation.goBack;
-};
+export const useToolBack = () => useBackAction(useNavigation().goBack);

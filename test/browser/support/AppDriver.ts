@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { PreviewHandle } from '../../../dev/browser/previewHandle';
 import type { PreviewOptions } from '../../../dev/browser/previewOptions';
+import { formatLocalTime } from '../../support/time';
 
 const DEFAULT_NOW = '2027-01-07T08:00:00+08:00';
 
@@ -52,6 +53,19 @@ export class AppDriver {
     return JSON.parse(await this.preview.dump());
   }
 
+  /** Exports, replaces the data with none, and imports the export. */
+  async reimportBackup() {
+    const backupText = await this.preview.dump();
+    await this.loadBackup({});
+    await this.preview.load(backupText);
+  }
+
+  /** The times of the pending reminders, as `YYYY-MM-DD HH:mm` in Shanghai. */
+  async listPendingTimes() {
+    const pending = await this.preview.pending();
+    return pending.map(({ fireAt }) => formatLocalTime(fireAt));
+  }
+
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
@@ -67,6 +81,12 @@ export class AppDriver {
   /** The stand-in for a notification, the share sheet or a system settings page. */
   getSystemBanner(): Locator {
     return this.page.getByRole('region', { name: 'System banner' });
+  }
+
+  /** Presses the notification that was delivered last, or one of its buttons. */
+  async pressNotification(name: string | RegExp) {
+    await this.getSystemBanner().locator(this.getButton(name)).click();
+    await this.preview.pending();
   }
 
   pressButton(name: string | RegExp) {

@@ -20,7 +20,7 @@ export const OffsetResult = ({ day, missingSchedules }: DateOffset) => {
   const calendarDay = getCalendarDay(day);
   const { lunarDate } = calendarDay;
   return (
-    <Card aria-live="polite">
+    <Card aria-live="polite" collapsable={false}>
       <AppText variant="hero" color="primary" isCentered>
         {formatDay(day)}
       </AppText>

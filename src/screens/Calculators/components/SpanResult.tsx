@@ -20,7 +20,7 @@ export const SpanResult = ({ span }: { span: DateSpan }) => {
   const weeksText = t('calculators.units.weeks', { count: span.weekCount });
   const remainderText = t('calendar.days', { count: span.remainderDayCount });
   return (
-    <Card aria-live="polite">
+    <Card aria-live="polite" collapsable={false}>
       <AppText variant="display" color="primary" isCentered>
         {t('calendar.days', { count: span.dayCount })}
       </AppText>

@@ -47,6 +47,8 @@ export const DayCell = memo(
         onPress={() => onSelect(day)}
       >
         <View
+          // Android drops the radius of a flattened view that later gains a colour.
+          collapsable={false}
           style={[
             styles.background,
             isTinted && styles[status],

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { IconButton } from '../../../components/Button/IconButton';
 import { EmptyState } from '../../../components/Card/EmptyState';
 import { ChoiceChips } from '../../../components/Form/ChoiceChips';
@@ -18,20 +17,23 @@ const ARTICLE_KINDS: ArticleKind[] = ['essay', 'tip'];
 
 type Props = {
   kind: ArticleKind;
+  query: string;
   selectedId?: string;
+  onQueryChange: (query: string) => void;
   onKindChange: (kind: ArticleKind) => void;
   onOpen: (article: ArticleSummary) => void;
 };
 
 export const ArticleList = ({
   kind,
+  query,
   selectedId,
+  onQueryChange,
   onKindChange,
   onOpen,
 }: Props) => {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
   const articles = searchArticles(listArticles(kind), query, category =>
     t(`library.categories.${category}`),
   );
@@ -49,13 +51,13 @@ export const ArticleList = ({
           autoCapitalize="none"
           enterKeyHint="search"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onQueryChange}
           control={
             query !== '' && (
               <IconButton
                 icon={X}
                 label={t('library.search.clear')}
-                onPress={() => setQuery('')}
+                onPress={() => onQueryChange('')}
               />
             )
           }

@@ -3,6 +3,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import { Button } from '../../../components/Button/Button';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
+import { useOpenInTab } from '../../../hooks/useOpenInTab';
 import { selectReviewIdsByArticle } from '../../../redux/selectors/articles';
 import type { EssaySummary } from '../../../types/article';
 
@@ -10,6 +11,7 @@ import type { EssaySummary } from '../../../types/article';
 export const MemoriseButton = ({ essay }: { essay: EssaySummary }) => {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  const openInTab = useOpenInTab();
   const reviewId = useAppSelector(state =>
     selectReviewIdsByArticle(state).get(essay.id),
   );
@@ -20,10 +22,7 @@ export const MemoriseButton = ({ essay }: { essay: EssaySummary }) => {
     });
 
   const openReview = () =>
-    navigation.navigate('Tabs', {
-      screen: 'ReviewTab',
-      params: { screen: 'Review', params: { id: reviewId } },
-    });
+    openInTab('Review', { id: reviewId, originTab: 'ToolsTab' });
 
   return (
     <Button

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { Button } from '../../../components/Button/Button';
 import { findArticle } from '../../../content/articles';
 import { useLocalizer } from '../../../hooks/useLocalizer';
+import { useOpenInTab } from '../../../hooks/useOpenInTab';
 
 /** Shows nothing for an `articleId` that this release does not bundle. */
 export const EssayLink = ({ articleId }: { articleId: string | null }) => {
   const { t } = useLocalizer();
-  const navigation = useNavigation();
+  const openInTab = useOpenInTab();
   if (articleId === null || !findArticle(articleId)) {
     return null;
   }
@@ -18,14 +18,7 @@ export const EssayLink = ({ articleId }: { articleId: string | null }) => {
       variant="tinted"
       isCompact
       onPress={() =>
-        navigation.navigate('Tabs', {
-          screen: 'ToolsTab',
-          params: {
-            screen: 'Other',
-            params: { id: articleId },
-            initial: false,
-          },
-        })
+        openInTab('Other', { id: articleId, originTab: 'ReviewTab' })
       }
     />
   );

@@ -11,11 +11,19 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { useTaskActions } from '../../../hooks/useTaskActions';
 import { selectTime } from '../../../redux/slices/clockSlice';
-import type { Task } from '../../../types/task';
+import type { OccurrenceOutcome, Task } from '../../../types/task';
 import type { Instant } from '../../../types/time';
 import { OccurrenceRow } from './OccurrenceRow';
 
 const PAGE_SIZE = 6;
+
+/** A one-off has no Done, since its page has a Complete button. */
+const listOfferedOutcomes = (task: Task, isPast: boolean) => {
+  const outcomes: OccurrenceOutcome[] =
+    task.mode === 'once' ? ['skipped'] : ['done', 'skipped'];
+  const canSnooze = isPast && task.enabled && task.state === 'active';
+  return canSnooze ? outcomes.concat('snoozed') : outcomes;
+};
 
 /** Answers "did I do it at 14:00?" and settles single occurrences. */
 export const OccurrenceCard = ({ task }: { task: Task }) => {
@@ -38,7 +46,7 @@ export const OccurrenceCard = ({ task }: { task: Task }) => {
             key={occurrence.occurrenceAt}
             occurrence={occurrence}
             isExpanded={occurrence.occurrenceAt === expandedAt}
-            canSnooze={task.enabled && task.state === 'active'}
+            outcomes={listOfferedOutcomes(task, occurrence.isPast)}
             onExpand={() => setChosenAt(occurrence.occurrenceAt)}
             onSettle={outcome => {
               setChosenAt(null);

@@ -38,7 +38,7 @@ const describeOutcome = (
 type Props = {
   occurrence: TimelineOccurrence;
   isExpanded: boolean;
-  canSnooze: boolean;
+  outcomes: OccurrenceOutcome[];
   onExpand: () => void;
   onSettle: (outcome: OccurrenceOutcome) => void;
 };
@@ -46,16 +46,12 @@ type Props = {
 export const OccurrenceRow = ({
   occurrence,
   isExpanded,
-  canSnooze,
+  outcomes,
   onExpand,
   onSettle,
 }: Props) => {
   const styles = useStyles(createStyles);
   const localizer = useLocalizer();
-  const outcomes: OccurrenceOutcome[] =
-    canSnooze && occurrence.isPast
-      ? ['done', 'skipped', 'snoozed']
-      : ['done', 'skipped'];
   return (
     <View style={styles.occurrence}>
       <Touchable

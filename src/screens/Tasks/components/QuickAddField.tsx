@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../../components/Button/IconButton';
 import { InlineField } from '../../../components/Form/InlineField';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 
-export const QuickAddField = () => {
+export type QuickAddProps = {
+  text: string;
+  onChangeText: (text: string) => void;
+};
+
+export const QuickAddField = ({ text, onChangeText }: QuickAddProps) => {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const [text, setText] = useState('');
   const hasText = text.trim() !== '';
 
   const submitSentence = () => {
     if (hasText) {
       Keyboard.dismiss();
       navigation.navigate('TaskEditor', { text });
-      setText('');
+      onChangeText('');
     }
   };
 
@@ -28,7 +31,7 @@ export const QuickAddField = () => {
       placeholder={t('tasks.quickAdd.placeholder')}
       enterKeyHint="go"
       value={text}
-      onChangeText={setText}
+      onChangeText={onChangeText}
       onSubmitEditing={submitSentence}
       control={
         hasText && (

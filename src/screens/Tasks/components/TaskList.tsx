@@ -12,13 +12,17 @@ import {
   selectTasksDueToday,
 } from '../../../redux/selectors/tasks';
 import { DeliveryWarnings } from './DeliveryWarnings';
-import { QuickAddField } from './QuickAddField';
+import { QuickAddField, type QuickAddProps } from './QuickAddField';
 
 const FILTERS = ['active', 'completed'] as const;
 
-type Props = { selectedId?: string; onSelect: (id: string) => void };
+type Props = {
+  quickAdd: QuickAddProps;
+  selectedId?: string;
+  onSelect: (id: string) => void;
+};
 
-export const TaskList = ({ selectedId, onSelect }: Props) => {
+export const TaskList = ({ quickAdd, selectedId, onSelect }: Props) => {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const lists = useAppSelector(selectTaskLists);
@@ -39,7 +43,7 @@ export const TaskList = ({ selectedId, onSelect }: Props) => {
           value: lists.active.length - dueToday.length,
         },
       ]}
-      overlap={<QuickAddField />}
+      overlap={<QuickAddField {...quickAdd} />}
       addAction={{
         label: t('tasks.add'),
         onPress: () => navigation.navigate('TaskEditor'),

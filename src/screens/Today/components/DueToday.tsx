@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { Column, Row } from '../../../components/Layout/Flex';
@@ -7,31 +6,24 @@ import { TaskRow } from '../../../components/Task/TaskRow';
 import { SectionHeading } from '../../../components/Text/SectionHeading';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
+import { useOpenInTab } from '../../../hooks/useOpenInTab';
 import { selectReviewAgenda } from '../../../redux/selectors/reviews';
 import { selectTasksDueToday } from '../../../redux/selectors/tasks';
 
 /** The most urgent tasks and reviews, with a link to the rest of each kind. */
 export const DueToday = ({ maxRowCount }: { maxRowCount: number }) => {
   const { t } = useLocalizer();
-  const navigation = useNavigation();
+  const openInTab = useOpenInTab();
   const tasks = useAppSelector(selectTasksDueToday);
   const reviews = useAppSelector(selectReviewAgenda);
 
-  const openTasks = useCallback(
-    (id?: string) =>
-      navigation.navigate('Tabs', {
-        screen: 'TasksTab',
-        params: { screen: 'Tasks', params: { id } },
-      }),
-    [navigation],
+  const openTask = useCallback(
+    (id: string) => openInTab('Tasks', { id, originTab: 'Today' }),
+    [openInTab],
   );
-  const openReviews = useCallback(
-    (id?: string) =>
-      navigation.navigate('Tabs', {
-        screen: 'ReviewTab',
-        params: { screen: 'Review', params: { id }, pop: true },
-      }),
-    [navigation],
+  const openReview = useCallback(
+    (id: string) => openInTab('Review', { id, originTab: 'Today' }),
+    [openInTab],
   );
 
   if (tasks.length + reviews.length === 0) {
@@ -45,11 +37,11 @@ export const DueToday = ({ maxRowCount }: { maxRowCount: number }) => {
   const links = [
     tasks.length > taskRows.length && {
       label: t('today.due.allTasks', { total: tasks.length }),
-      onPress: () => openTasks(),
+      onPress: () => openInTab('Tasks', {}),
     },
     reviews.length > reviewRows.length && {
       label: t('today.due.allReviews', { total: reviews.length }),
-      onPress: () => openReviews(),
+      onPress: () => openInTab('Review', {}),
     },
   ].filter(link => link !== false);
 
@@ -60,10 +52,10 @@ export const DueToday = ({ maxRowCount }: { maxRowCount: number }) => {
         count={tasks.length + reviews.length}
       />
       {taskRows.map(({ task }) => (
-        <TaskRow key={task.id} task={task} onSelect={openTasks} />
+        <TaskRow key={task.id} task={task} onSelect={openTask} />
       ))}
       {reviewRows.map(({ item }) => (
-        <ReviewRow key={item.id} item={item} onSelect={openReviews} />
+        <ReviewRow key={item.id} item={item} onSelect={openReview} />
       ))}
       {links.length > 0 && (
         <Row wraps>
