@@ -15,16 +15,13 @@ import {
   listReviewSources,
 } from '../../src/domain/reminders/reviewSources';
 import { listTaskSources } from '../../src/domain/tasks/taskReminders';
-import { SECOND_MS } from '../../src/domain/time/units';
 import { createReminderRequest } from '../../src/notifications/reminderRequest';
 import { selectLocalizer } from '../../src/redux/selectors/localizer';
 import { selectZone } from '../../src/redux/slices/clockSlice';
 import type { RootState } from '../../src/redux/types';
+import { REPLACEMENT_CUTOFF_MS } from '../../src/services/reminders/ReminderWriter';
 import { listRequests } from '../support/reminderHelpers';
 import type { TestApp } from '../support/TestApp';
-
-/** An alarm this close to its time keeps its previous text. */
-const REPLACEMENT_CUTOFF_MS = 3 * SECOND_MS;
 
 const FULL_WINDOW_COUNT = 61;
 
@@ -68,12 +65,13 @@ export const assertReminders = (app: TestApp): void => {
       const id = getReminderId(reminder);
       expectedIds.add(id);
       if (reminder.fireAt < coveredUntil) {
-        assert.ok(scheduler.alarmTimes.has(id), `Reminder ${id} is not armed`);
+        assert.ok(scheduler.requests.has(id), `Reminder ${id} is not listed`);
       }
       if (
         reminder.fireAt < coveredUntil &&
         reminder.fireAt >= now + REPLACEMENT_CUTOFF_MS
       ) {
+        assert.ok(scheduler.alarmTimes.has(id), `Reminder ${id} is not armed`);
         assert.deepEqual(
           scheduler.requests.get(id),
           createReminderRequest(

@@ -11,8 +11,8 @@ import type {
   SchedulerLabels,
 } from './ReminderScheduler';
 
-/** Replacing an alarm this close to its time could make it fire twice. */
-const REPLACEMENT_CUTOFF_MS = 3 * SECOND_MS;
+/** Replacing an alarm this close to its time could make it fire twice. A dead one is reported as missed. */
+export const REPLACEMENT_CUTOFF_MS = 3 * SECOND_MS;
 
 const MAX_ATTEMPT_COUNT = 3;
 

@@ -33,6 +33,14 @@ describe('the next opening', () => {
     expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
   });
 
+  test('shows a dead alarm that was too close to its time to re-arm', async () => {
+    const app = await launchOnAndroid({ tasks: [RENT] });
+    await forceStopUntil(app, '2027-01-07 14:59:59');
+    await app.open();
+    await app.advanceTo('2027-01-07 15:01');
+    expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
+  });
+
   test('shows a repeat that ran out of slots, but not the one-off that a digest delivered', async () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask(), RENT] });
     await closeApp(app);
