@@ -5,13 +5,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useContext } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../components/Button/Touchable';
 import { Icon } from '../components/Icon/Icon';
 import { RootBanner } from '../components/Shell/RootBanner';
 import { AppText } from '../components/Text/AppText';
-import { ToastInsetContext } from '../components/Toast/ToastInsetContext';
+import { ToastClearance } from '../components/Toast/ToastClearance';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useStyles } from '../hooks/useStyles';
@@ -38,7 +37,6 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const styles = useStyles(createStyles);
   const { t } = useLocalizer();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const setToastInset = useContext(ToastInsetContext);
   const { width, height } = useWindowDimensions();
   const isCompact =
     height < MIN_HEIGHT_FOR_STACKED_TABS && width >= MIN_WIDTH_FOR_COMPACT_TABS;
@@ -49,10 +47,10 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   }
   return (
     <View>
-      <View onLayout={event => setToastInset(event.nativeEvent.layout.height)}>
+      <ToastClearance>
         <RootBanner />
         <RunningStrip />
-      </View>
+      </ToastClearance>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {

@@ -8,6 +8,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { IconButton, type IconButtonProps } from '../Button/IconButton';
 import { Column } from '../Layout/Flex';
 import { AppText } from '../Text/AppText';
+import { ToastClearance } from '../Toast/ToastClearance';
 import { createStyles } from './PageFrame.styles';
 
 export type PageFrameProps = {
@@ -69,7 +70,9 @@ export const PageFrame = ({
           <IconButton {...addAction} icon={Plus} variant="floating" />
         )}
       </Column>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <ToastClearance style={styles.footer}>{footer}</ToastClearance>
+      )}
     </View>
   );
 };

@@ -1,6 +1,6 @@
-import { createContext } from 'react';
+import { createContext, type Dispatch, type SetStateAction } from 'react';
 
-/** Reports the height of what sits above the tab bar, so that toasts clear it. */
-export const ToastInsetContext = createContext<(height: number) => void>(
-  () => {},
-);
+/** Updates the extra distance between toasts and the bottom of the app. */
+export const ToastInsetContext = createContext<
+  Dispatch<SetStateAction<number>>
+>(() => {});

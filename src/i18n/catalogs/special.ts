@@ -59,6 +59,7 @@ export const special = defineCatalog({
       started: 'Started',
       ended: 'Ended',
       open: 'See summary',
+      dismiss: 'Hide summary',
     },
     history: {
       title: 'History',
@@ -140,6 +141,7 @@ export const special = defineCatalog({
       started: '开始时间',
       ended: '结束时间',
       open: '查看小结',
+      dismiss: '隐藏小结',
     },
     history: {
       title: '历史记录',

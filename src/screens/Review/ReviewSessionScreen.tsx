@@ -21,7 +21,7 @@ export const ReviewSessionScreen = () => {
     onBack: navigation.goBack,
   };
 
-  // A toast would cover the answer buttons, so the notice sits above them.
+  // Unlike a toast, this notice lasts until the next answer and covers nothing.
   const notice = undoableAnswer && (
     <Callout
       {...RESULT_STYLES[undoableAnswer.result]}

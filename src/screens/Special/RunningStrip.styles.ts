@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '../../constants/metrics';
 export const styles = StyleSheet.create({
   area: { ...CONTENT_COLUMN, paddingVertical: SPACING.sm },
   strip: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { IconButton } from '../../components/Button/IconButton';
 import { Touchable } from '../../components/Button/Touchable';
 import { Icon } from '../../components/Icon/Icon';
-import { Column } from '../../components/Layout/Flex';
+import { Column, Row } from '../../components/Layout/Flex';
 import { AppText } from '../../components/Text/AppText';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalizer } from '../../hooks/useLocalizer';
 import { useOpenRun } from '../../hooks/useOpenRun';
 import { useRemainingSec } from '../../hooks/useRemainingSec';
@@ -12,6 +13,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatCountdown, formatCycle } from '../../i18n/describeSession';
 import { selectCurrentSession } from '../../redux/selectors/sessions';
 import { selectIsStripVisible } from '../../redux/slices/sessionsSlice';
+import { markSummarySeen } from '../../redux/thunks/sessions';
 import type { SpecialSession } from '../../types/special';
 import { PHASE_ICONS, PHASE_TONES } from './components/phaseAppearance';
 import { styles } from './RunningStrip.styles';
@@ -30,6 +32,7 @@ const StripCountdown = ({ session }: { session: SpecialSession }) => (
 export const RunningStrip = () => {
   const { t } = useLocalizer();
   const { colors } = useTheme();
+  const dispatch = useAppDispatch();
   const openRun = useOpenRun();
   const session = useAppSelector(selectCurrentSession);
   const isVisible = useAppSelector(selectIsStripVisible);
@@ -40,7 +43,7 @@ export const RunningStrip = () => {
   const { phase } = session;
   const tone = PHASE_TONES[phase];
   return (
-    <View style={styles.area}>
+    <Row gap="none" style={styles.area}>
       <Touchable
         accessibilityHint={t('special.plans.openTimer')}
         style={[styles.strip, { backgroundColor: colors.tones[tone].tint }]}
@@ -66,6 +69,13 @@ export const RunningStrip = () => {
         )}
         <Icon icon={ChevronRight} color={tone} size="sm" />
       </Touchable>
-    </View>
+      {phase === 'finished' && (
+        <IconButton
+          icon={X}
+          label={t('special.summary.dismiss')}
+          onPress={() => dispatch(markSummarySeen())}
+        />
+      )}
+    </Row>
   );
 };

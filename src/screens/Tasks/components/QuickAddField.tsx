@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { Keyboard } from 'react-native';
@@ -11,15 +10,18 @@ export type QuickAddProps = {
   onChangeText: (text: string) => void;
 };
 
-export const QuickAddField = ({ text, onChangeText }: QuickAddProps) => {
+export const QuickAddField = ({
+  text,
+  onChangeText,
+  onSubmit,
+}: QuickAddProps & { onSubmit: (text: string) => void }) => {
   const { t } = useLocalizer();
-  const navigation = useNavigation();
   const hasText = text.trim() !== '';
 
   const submitSentence = () => {
     if (hasText) {
       Keyboard.dismiss();
-      navigation.navigate('TaskEditor', { text });
+      onSubmit(text);
       onChangeText('');
     }
   };

@@ -32,6 +32,12 @@ export const TaskList = ({ quickAdd, selectedId, onSelect }: Props) => {
     ({ status }) => status.kind === 'overdue',
   ).length;
 
+  /** The new task will appear under Active. */
+  const openEditor = (text?: string) => {
+    setFilter('active');
+    navigation.navigate('TaskEditor', { text });
+  };
+
   return (
     <ListPage
       title={t('shell.tabs.TasksTab')}
@@ -43,10 +49,10 @@ export const TaskList = ({ quickAdd, selectedId, onSelect }: Props) => {
           value: lists.active.length - dueToday.length,
         },
       ]}
-      overlap={<QuickAddField {...quickAdd} />}
+      overlap={<QuickAddField {...quickAdd} onSubmit={openEditor} />}
       addAction={{
         label: t('tasks.add'),
-        onPress: () => navigation.navigate('TaskEditor'),
+        onPress: () => openEditor(),
       }}
       header={
         <>
