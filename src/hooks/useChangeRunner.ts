@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { showErrorToast, showToast } from '../components/Toast/showToast';
+import { selectIsVip } from '../redux/slices/deviceSlice';
 import type { SaveThunk } from '../redux/thunks/commitChange';
 import { type RecordThunk, undoChange } from '../redux/thunks/records';
 import type { CollectionName } from '../types/userData';
-import { useAppDispatch } from './useAppStore';
+import { useAppDispatch, useAppStore } from './useAppStore';
 import { useLocalizer } from './useLocalizer';
 
 /** Dispatches changes and shows their outcome the same way on every screen. */
 export const useChangeRunner = () => {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const { t } = useLocalizer();
 
@@ -25,7 +27,10 @@ export const useChangeRunner = () => {
       return result;
     };
 
-    /** As `runChange`, followed by `message` with an Undo button. */
+    /**
+     * As `runChange`, followed by `message` with an Undo button. A change that
+     * a free limit blocked is repeated if the user returns with VIP.
+     */
     const runUndoableChange = async <Name extends CollectionName>(
       thunk: RecordThunk<Name>,
       message: string,
@@ -39,10 +44,17 @@ export const useChangeRunner = () => {
           }
         };
         showToast(message, { label: t('common.undo'), onPress: handleUndo });
+      } else if (result.error.code === 'limitReached') {
+        const unsubscribe = navigation.addListener('focus', () => {
+          unsubscribe();
+          if (selectIsVip(store.getState())) {
+            runUndoableChange(thunk, message);
+          }
+        });
       }
       return result;
     };
 
     return { runChange, runUndoableChange };
-  }, [dispatch, navigation, t]);
+  }, [dispatch, navigation, store, t]);
 };

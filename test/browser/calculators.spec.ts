@@ -14,6 +14,12 @@ test('the span counts the end date on request', async ({ app }) => {
   await expect(getLabelledValue(app, 'Working days')).toHaveText(/\D7$/);
 });
 
+test('an empty span has no working days', async ({ app, page }) => {
+  await app.open('/tools/span?from=2027-01-07&to=2027-01-07');
+
+  await expect(page.getByText('Working days0')).toBeVisible();
+});
+
 test('the span swaps reversed dates and says so', async ({ app }) => {
   await app.open('/tools/span');
   await app.pickValue('End date', '2026-12-28');

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { HOUR_MS } from '../../src/domain/time/units';
 import type { AppDriver } from './support/AppDriver';
 import { expect, TABLET_VIEWPORT, test } from './support/fixtures';
@@ -12,6 +13,14 @@ const pressRentNotification = async (app: AppDriver) => {
 
 const getSelectedTab = ({ page }: AppDriver) =>
   page.getByRole('tab', { selected: true });
+
+const expectToastAbove = async (app: AppDriver, control: Locator) => {
+  await expect(async () => {
+    const toastBox = await app.page.getByRole('status').boundingBox();
+    const controlBox = await control.boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(controlBox.y);
+  }).toPass();
+};
 
 test.beforeEach(async ({ app }) => {
   await app.open('/today');
@@ -124,16 +133,21 @@ test('Undo works from another tab', async ({ app }) => {
   await expect(app.getButton('Complete Rent')).toBeVisible();
 });
 
-test('a toast clears the strip of a running plan', async ({ app, page }) => {
+test('a toast clears the strip of a running plan', async ({ app }) => {
   await app.open('/tools/special');
   await app.pressButton('Start Focus');
   await app.openTab('Tasks');
   await app.pressButton('Complete Rent');
-  await app.getButton('Undo').hover();
 
-  const toastBox = await page.getByRole('status').boundingBox();
-  const stripBox = await app.getButton(/^Focus/).boundingBox();
-  expect(toastBox.y + toastBox.height).toBeLessThan(stripBox.y);
+  await expectToastAbove(app, app.getButton(/^Focus/));
+});
+
+test('a toast clears the answer buttons of a review', async ({ app }) => {
+  await app.pressButton('Complete Rent');
+  await app.openTab('Review');
+  await app.pressButton('Review in one go');
+
+  await expectToastAbove(app, app.getButton('Forgot'));
 });
 
 test('a search survives a rotation while an essay is open', async ({

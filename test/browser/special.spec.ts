@@ -151,6 +151,17 @@ test('the strip offers a summary until it has been seen', async ({ app }) => {
   await expect(app.getButton(/See summary/)).toBeHidden();
 });
 
+test('a hidden summary stays hidden after a restart', async ({ app }) => {
+  await startFocusPlan(app);
+  await app.openTab('Tasks');
+  await app.preview.advance(60 * MINUTE_MS);
+  await app.pressButton('Hide summary');
+  await app.restart();
+
+  await expect(app.getButton('Add task')).toBeVisible();
+  await expect(app.getButton(/See summary/)).toBeHidden();
+});
+
 test('a phase notification opens the run', async ({ app }) => {
   await startFocusPlan(app);
   await expectDial(app, 'Work 25:00 1/2');

@@ -101,3 +101,39 @@ test('a list mounts no further rows while another tab covers it', async ({
 
   expect(await page.getByText('Rent').count()).toBeLessThan(25);
 });
+
+test('a task added while Completed is shown appears under Active', async ({
+  app,
+}) => {
+  await app.chooseOption('Completed');
+  await app.fillField('Quick add', 'Dentist tomorrow at 3pm');
+  await app.pressButton('Read this sentence');
+  await app.pressButton('Save');
+
+  await expect(app.getButton('Complete Dentist')).toBeVisible();
+});
+
+test('a task reopened at the free limit is active after a purchase', async ({
+  app,
+}) => {
+  const tasks = Array.from({ length: 10 }, (_, index) => ({
+    ...MEDICINE_TASK,
+    id: `task-${index}`,
+  }));
+  await app.loadBackup({ tasks: [...tasks, { ...RENT_TASK, state: 'done' }] });
+  await app.chooseOption('Completed');
+  await app.pressButton('Reopen Rent');
+  await app.pressButton('Subscribe');
+
+  await expect(app.getText('Nothing completed yet')).toBeVisible();
+});
+
+test('a list with only completed tasks says where they are', async ({
+  app,
+}) => {
+  await app.loadBackup({ tasks: [{ ...RENT_TASK, state: 'done' }] });
+
+  await expect(
+    app.getText(/^Finished tasks are under Completed/),
+  ).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { Task } from '../../types/task';
 import type { Instant, TimeContext } from '../../types/time';
+import { getInstantAt, getLocalDay } from '../time/wallTime';
 import {
   findNextOpenOccurrence,
   findOccurrenceEntry,
@@ -15,10 +16,8 @@ export type TaskStatus =
 
 export type TaskWithStatus = { task: Task; status: TaskStatus };
 
-const hasFutureOccurrence = (
-  task: Task,
-  { now, zone }: TimeContext,
-): boolean => findNextOpenOccurrence(task, now, zone) !== null;
+const hasFutureOccurrence = (task: Task, { now, zone }: TimeContext): boolean =>
+  findNextOpenOccurrence(task, now, zone) !== null;
 
 /**
  * A series is done once its last reminder has fired. This is derived and not
@@ -80,6 +79,33 @@ export const listTasksByDueTime = (
           (second.status.dueAt ?? Number.MAX_SAFE_INTEGER) ||
         second.task.activatedAt - first.task.activatedAt,
     );
+
+/**
+ * The overdue tasks, the repeats whose last reminder today is unconfirmed and
+ * the tasks that fall due before midnight, earliest first.
+ */
+export const listTasksDueToday = (
+  entries: TaskWithStatus[],
+  time: TimeContext,
+): TaskWithStatus[] => {
+  const today = getLocalDay(time.now, time.zone);
+  const dayStart = getInstantAt(today, 0, time.zone);
+  const dayEnd = getInstantAt(today + 1, 0, time.zone);
+
+  const getDueTime = ({ task, status: { dueAt } }: TaskWithStatus) => {
+    if (dueAt === null || dueAt < dayEnd) {
+      return dueAt ?? Infinity;
+    }
+    const unconfirmedAt = findUnconfirmedOccurrence(task, time) ?? -Infinity;
+    return unconfirmedAt >= dayStart ? unconfirmedAt : dueAt;
+  };
+
+  return entries
+    .map(entry => ({ entry, dueAt: getDueTime(entry) }))
+    .filter(({ dueAt }) => dueAt < dayEnd)
+    .sort((first, second) => first.dueAt - second.dueAt)
+    .map(({ entry }) => entry);
+};
 
 /** Makes a completed task active again. A one-off forgets that it was settled. */
 export const reopenTask = (task: Task, now: Instant): Task => ({

@@ -21,6 +21,10 @@ export const tasks = defineCatalog({
         title: 'No tasks yet',
         hint: 'Type a sentence above, or tap + to be reminded once or on repeat.',
       },
+      allCompleted: {
+        title: 'Nothing left to do',
+        hint: 'Finished tasks are under Completed. Tap + to add another.',
+      },
       completed: {
         title: 'Nothing completed yet',
         hint: 'Tick a task or swipe it to the right, and it moves here.',
@@ -139,6 +143,10 @@ export const tasks = defineCatalog({
       active: {
         title: '还没有任务',
         hint: '在上面写一句话，或点 + 添加单次、重复提醒。',
+      },
+      allCompleted: {
+        title: '任务都做完了',
+        hint: '做完的任务在“已完成”里，点 + 可以再添加。',
       },
       completed: {
         title: '还没有完成的任务',

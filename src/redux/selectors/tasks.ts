@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listTasksByDueTime } from '../../domain/tasks/taskStatus';
-import { selectEndOfToday, selectTime } from '../slices/clockSlice';
+import {
+  listTasksByDueTime,
+  listTasksDueToday,
+} from '../../domain/tasks/taskStatus';
+import { selectTime } from '../slices/clockSlice';
 import { selectTasks } from '../slices/recordSlices';
 
 export const selectTaskLists = createSelector(
@@ -14,11 +17,7 @@ export const selectTaskLists = createSelector(
   },
 );
 
-/** Overdue tasks, then those that fall due before midnight. */
 export const selectTasksDueToday = createSelector(
-  [selectTaskLists, selectEndOfToday],
-  ({ active }, endOfToday) =>
-    active.filter(
-      ({ status }) => status.dueAt !== null && status.dueAt < endOfToday,
-    ),
+  [selectTaskLists, selectTime],
+  ({ active }, time) => listTasksDueToday(active, time),
 );

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { CoverageNote } from '../../components/Calendar/CoverageNote';
 import { Card } from '../../components/Card/Card';
 import { Page } from '../../components/Page/Page';
@@ -37,12 +36,6 @@ export const HolidaysScreen = () => {
       ),
     [countdowns, month, tasks, year, zone],
   );
-
-  // On iOS 26 the back gesture spans the screen and competes with the month swipe.
-  const navigation = useNavigation();
-  useEffect(() => {
-    navigation.setOptions({ fullScreenGestureEnabled: false });
-  }, [navigation]);
 
   return (
     <Page

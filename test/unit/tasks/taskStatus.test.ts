@@ -5,6 +5,7 @@ import {
   getTaskStatus,
   isTaskDone,
   listTasksByDueTime,
+  listTasksDueToday,
 } from '../../../src/domain/tasks/taskStatus';
 import { createTimeZone } from '../../../src/domain/time/timeZone';
 import { HOUR_MS } from '../../../src/domain/time/units';
@@ -136,4 +137,32 @@ test('a daily occurrence that is done does not settle a later time chosen afterw
   expect(
     getTaskStatus(recordOccurrence(moved, NINE, 'done', NINE), TIME).dueAt,
   ).toBe(ELEVEN);
+});
+
+describe('listTasksDueToday', () => {
+  const weeklyTask = createRepeatTask({
+    intervalValue: 7,
+    intervalUnit: 'day',
+  });
+  const listIds = (tasks, time = TIME) =>
+    listTasksDueToday(listTasksByDueTime(tasks, time), time).map(
+      ({ task }) => task.id,
+    );
+
+  test('puts an unconfirmed repeat before an upcoming task', () => {
+    expect(listIds([createOneOffTask(), weeklyTask])).toEqual([
+      'repeat',
+      'one-off',
+    ]);
+  });
+
+  test('omits a repeat once its occurrence is done', () => {
+    expect(
+      listIds([recordOccurrence(weeklyTask, NINE, 'done', TIME.now)]),
+    ).toEqual([]);
+  });
+
+  test('omits a repeat that was left unconfirmed yesterday', () => {
+    expect(listIds([weeklyTask], createTime('2027-01-08 00:00'))).toEqual([]);
+  });
 });

@@ -41,10 +41,10 @@ export const SpanResult = ({ span }: { span: DateSpan }) => {
           value={formatCalendarDuration(duration, localizer)}
         />
       )}
-      {workingDayCounts.published !== null && (
+      {(workingDayCounts.published !== null || span.dayCount === 0) && (
         <InfoRow
           label={t('calculators.workingDays')}
-          value={String(workingDayCounts.published)}
+          value={String(workingDayCounts.published ?? 0)}
         />
       )}
       {MISSING_SCHEDULES.filter(

@@ -32,6 +32,9 @@ export const TaskList = ({ quickAdd, selectedId, onSelect }: Props) => {
     ({ status }) => status.kind === 'overdue',
   ).length;
 
+  const emptyKind =
+    filter === 'active' && lists.completed.length > 0 ? 'allCompleted' : filter;
+
   /** The new task will appear under Active. */
   const openEditor = (text?: string) => {
     setFilter('active');
@@ -78,8 +81,8 @@ export const TaskList = ({ quickAdd, selectedId, onSelect }: Props) => {
       emptyState={
         <EmptyState
           icon={ListChecks}
-          title={t(`tasks.empty.${filter}.title`)}
-          hint={t(`tasks.empty.${filter}.hint`)}
+          title={t(`tasks.empty.${emptyKind}.title`)}
+          hint={t(`tasks.empty.${emptyKind}.hint`)}
         />
       }
     />
