@@ -38,7 +38,7 @@ export type Scenario = {
 const SEED_COUNTS = { ios: 15, android: 5 };
 
 /** All 2,400 runs. The seed of a run is its index. */
-const SCENARIOS: Scenario[] = SYSTEMS.flatMap(os =>
+export const SCENARIOS: Scenario[] = SYSTEMS.flatMap(os =>
   Array<typeof os>(SEED_COUNTS[os]).fill(os),
 )
   .flatMap(os => USERS.map(user => ({ os, user })))
