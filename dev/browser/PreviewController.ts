@@ -70,7 +70,7 @@ export class PreviewController {
 
   /** Runs `command` alone, and resolves once the app has finished reacting to it. */
   runCommand<Value>(command: () => Value | Promise<Value>): Promise<Value> {
-    return this.commandQueue.run(async () => {
+    return this.commandQueue.runJob(async () => {
       await this.store.dispatch(waitUntilIdle());
       const value = await command();
       await this.store.dispatch(waitUntilIdle());

@@ -50,7 +50,6 @@ export const buildReleaseBundle = (platform: Platform): ReleaseBundle =>
       '--dev=false',
       '--minify=false',
       '--reset-cache',
-      '--max-workers=2',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
     ]);

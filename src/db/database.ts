@@ -45,47 +45,47 @@ export const createDatabase = (store: KeyValueStore) => {
   let storedDeviceData: Partial<DeviceData> = {};
 
   /** Rejects on a failed read, which callers must not treat as an empty store. */
-  const open = async () => {
-    const keys = await client.open();
+  const readLaunchData = async () => {
+    const keys = await client.openStore();
     const launchData: LaunchData = {
-      countdowns: await countdowns.readAll(keys),
-      memoryItems: await memoryItems.readAll(keys),
-      specialPlans: await specialPlans.readAll(keys),
-      tasks: await tasks.readAll(keys),
-      settings: await settings.read(keys),
-      activeSession: await activeSession.read(keys),
+      countdowns: await countdowns.readRecords(keys),
+      memoryItems: await memoryItems.readRecords(keys),
+      specialPlans: await specialPlans.readRecords(keys),
+      tasks: await tasks.readRecords(keys),
+      settings: await settings.readValue(keys),
+      activeSession: await activeSession.readValue(keys),
     };
     const deviceData: DeviceData = {
-      deliveryLog: await getDeviceRepository('deliveryLog').read(keys),
-      diagnostics: await getDeviceRepository('diagnostics').read(keys),
-      entitlement: await getDeviceRepository('entitlement').read(keys),
-      flags: await getDeviceRepository('flags').read(keys),
-      sunTimes: await getDeviceRepository('sunTimes').read(keys),
+      deliveryLog: await getDeviceRepository('deliveryLog').readValue(keys),
+      diagnostics: await getDeviceRepository('diagnostics').readValue(keys),
+      entitlement: await getDeviceRepository('entitlement').readValue(keys),
+      flags: await getDeviceRepository('flags').readValue(keys),
+      sunTimes: await getDeviceRepository('sunTimes').readValue(keys),
     };
-    const summarySession = await unseenSummary.read(keys);
+    const summarySession = await unseenSummary.readValue(keys);
     storedDeviceData = { ...deviceData };
     return { launchData, deviceData, summarySession };
   };
 
   /** Quarantines damaged values and deletes replaced generations. Safe to repeat. */
-  const cleanUp = async () => {
+  const cleanUpStore = async () => {
     await client.quarantineDamagedValues();
     await client.removeObsoleteKeys(await client.listKeys());
   };
 
   const readFinishedSessions = async () =>
-    finishedSessions.readAll(await client.listKeys());
+    finishedSessions.readRecords(await client.listKeys());
 
   /** A finished session enters the history and leaves the active slot in one transaction. */
   const saveSession = (session: SpecialSession) =>
     session.phase === 'finished'
-      ? finishedSessions.save(session, [
+      ? finishedSessions.saveRecord(session, [
           activeSession.toEntry(null),
           unseenSummary.toEntry(session),
         ])
-      : activeSession.save(session);
+      : activeSession.saveValue(session);
 
-  /** Replaces all user data or none of it. Call `cleanUp` to delete the old data. */
+  /** Replaces all user data or none of it. Call `cleanUpStore` to delete the old data. */
   const replaceUserData = (data: UserData) =>
     client.replaceGeneration(prefix => [
       settings.toEntry(data.settings, prefix),
@@ -104,13 +104,13 @@ export const createDatabase = (store: KeyValueStore) => {
     value: DeviceData[Name],
   ) => {
     if (value !== storedDeviceData[name]) {
-      await getDeviceRepository(name).save(value);
+      await getDeviceRepository(name).saveValue(value);
       storedDeviceData[name] = value;
     }
   };
 
   const wipeDeviceData = async () => {
-    await client.remove(WIPED_DEVICE_VALUES.map(getDeviceKey));
+    await client.removeKeys(WIPED_DEVICE_VALUES.map(getDeviceKey));
     const { entitlement } = storedDeviceData;
     storedDeviceData = { ...DEFAULT_DEVICE_DATA, entitlement };
     await client.clearQuarantine(await client.listKeys());
@@ -121,11 +121,11 @@ export const createDatabase = (store: KeyValueStore) => {
     settings,
     saveDeviceValue,
     getDamagedCount: () => client.getDamagedCount(),
-    open,
-    cleanUp,
+    readLaunchData,
+    cleanUpStore,
     readFinishedSessions,
     saveSession,
-    clearUnseenSummary: () => unseenSummary.save(null),
+    clearUnseenSummary: () => unseenSummary.saveValue(null),
     replaceUserData,
     wipeDeviceData,
   };

@@ -16,16 +16,16 @@ import type { StorageClient, StorageEntry } from './storageClient';
 import { getDeviceKey } from './storageKeys';
 
 type RecordRepository<Item> = {
-  readAll: (storedKeys: string[]) => Promise<Item[]>;
+  readRecords: (storedKeys: string[]) => Promise<Item[]>;
   /** Writes `record` and `otherEntries` in one transaction. */
-  save: (record: Item, otherEntries?: StorageEntry[]) => Promise<void>;
-  remove: (id: string) => Promise<void>;
+  saveRecord: (record: Item, otherEntries?: StorageEntry[]) => Promise<void>;
+  removeRecord: (id: string) => Promise<void>;
   toEntry: (record: Item, keyPrefix?: string) => StorageEntry;
 };
 
 type ValueRepository<Value> = {
-  read: (storedKeys: string[]) => Promise<Value>;
-  save: (value: Value) => Promise<void>;
+  readValue: (storedKeys: string[]) => Promise<Value>;
+  saveValue: (value: Value) => Promise<void>;
   toEntry: (value: Value, keyPrefix?: string) => StorageEntry;
 };
 
@@ -38,19 +38,19 @@ const createRecordRepository = <Item extends { id: string }>(
   const getKey = (id: string, keyPrefix = client.getKeyPrefix()) =>
     `${keyPrefix}${name}:${id}`;
   return {
-    readAll: storedKeys => {
+    readRecords: storedKeys => {
       const collectionPrefix = getKey('');
-      return client.read(
+      return client.readValues(
         storedKeys.filter(key => key.startsWith(collectionPrefix)),
         schema,
         (record, key) => key === collectionPrefix + record.id,
       );
     },
-    save: async (record, otherEntries = []) => {
+    saveRecord: async (record, otherEntries = []) => {
       v.assert(schema, record);
-      await client.write([[getKey(record.id), record], ...otherEntries]);
+      await client.writeEntries([[getKey(record.id), record], ...otherEntries]);
     },
-    remove: id => client.remove([getKey(id)]),
+    removeRecord: id => client.removeKeys([getKey(id)]),
     toEntry: (record, keyPrefix) => [getKey(record.id, keyPrefix), record],
   };
 };
@@ -66,15 +66,15 @@ const createValueRepository = <Value>(
     keyPrefix = client.getKeyPrefix(),
   ) => [getKey(keyPrefix), value];
   return {
-    read: async storedKeys => {
+    readValue: async storedKeys => {
       const key = getKey(client.getKeyPrefix());
       const keys = storedKeys.includes(key) ? [key] : [];
-      const [value = defaultValue] = await client.read(keys, schema);
+      const [value = defaultValue] = await client.readValues(keys, schema);
       return value;
     },
-    save: async value => {
+    saveValue: async value => {
       v.assert(schema, value);
-      await client.write([toEntry(value)]);
+      await client.writeEntries([toEntry(value)]);
     },
     toEntry,
   };

@@ -30,7 +30,7 @@ export class StorageClient {
   }
 
   /** Selects the current generation and returns every stored key. */
-  async open(): Promise<string[]> {
+  async openStore(): Promise<string[]> {
     const keys = await this.listKeys();
     const newerKey = keys.find(isNewerVersionKey);
     if (newerKey) {
@@ -59,7 +59,7 @@ export class StorageClient {
   }
 
   /** Returns the valid values of existing `keys` and sets the damaged ones aside. */
-  async read<Value>(
+  async readValues<Value>(
     keys: string[],
     schema: v.GenericSchema<unknown, Value>,
     belongsToKey: (value: Value, key: string) => boolean = () => true,
@@ -88,7 +88,7 @@ export class StorageClient {
   }
 
   /** Writes `entries` in one transaction, and never over a value that awaits quarantine. */
-  async write(entries: StorageEntry[]): Promise<void> {
+  async writeEntries(entries: StorageEntry[]): Promise<void> {
     await this.quarantineDamagedValues();
     await this.store.setMany(
       Object.fromEntries(
@@ -97,7 +97,7 @@ export class StorageClient {
     );
   }
 
-  async remove(keys: string[]): Promise<void> {
+  async removeKeys(keys: string[]): Promise<void> {
     for (const batch of splitIntoChunks(keys, BATCH_SIZE)) {
       await this.store.removeMany(batch);
     }
@@ -112,12 +112,12 @@ export class StorageClient {
     const entries = createEntries(getGenerationPrefix(generation));
     try {
       for (const batch of splitIntoChunks(entries, BATCH_SIZE)) {
-        await this.write(batch);
+        await this.writeEntries(batch);
       }
-      await this.write([[getCommitKey(generation), true]]);
+      await this.writeEntries([[getCommitKey(generation), true]]);
     } catch (error) {
       // The partial generation would keep full storage from taking any write.
-      await this.remove([
+      await this.removeKeys([
         getCommitKey(generation),
         ...entries.map(([key]) => key),
       ]);
@@ -127,7 +127,7 @@ export class StorageClient {
   }
 
   removeObsoleteKeys(keys: string[]): Promise<void> {
-    return this.remove(listObsoleteKeys(keys, this.generation));
+    return this.removeKeys(listObsoleteKeys(keys, this.generation));
   }
 
   async quarantineDamagedValues(): Promise<void> {
@@ -143,7 +143,9 @@ export class StorageClient {
   }
 
   async clearQuarantine(keys: string[]): Promise<void> {
-    await this.remove(keys.filter(key => key.startsWith(QUARANTINE_PREFIX)));
+    await this.removeKeys(
+      keys.filter(key => key.startsWith(QUARANTINE_PREFIX)),
+    );
     this.quarantinedCount = 0;
   }
 }

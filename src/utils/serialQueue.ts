@@ -1,9 +1,9 @@
 export type SerialQueue = {
   /** Starts `job` once every earlier job has settled. */
-  run: <Value>(job: () => Promise<Value>) => Promise<Value>;
+  runJob: <Value>(job: () => Promise<Value>) => Promise<Value>;
   isIdle: () => boolean;
   /** Resolves once the jobs queued so far have settled. */
-  drain: () => Promise<void>;
+  waitForJobs: () => Promise<void>;
 };
 
 export const createSerialQueue = (): SerialQueue => {
@@ -13,13 +13,13 @@ export const createSerialQueue = (): SerialQueue => {
     jobCount -= 1;
   };
   return {
-    run: job => {
+    runJob: job => {
       jobCount += 1;
       const result = tail.then(job);
       tail = result.then(finishJob, finishJob);
       return result;
     },
     isIdle: () => jobCount === 0,
-    drain: () => tail,
+    waitForJobs: () => tail,
   };
 };

@@ -70,7 +70,7 @@ export const listOverdueSources = (
     findNextTimeOfDay(minute, Math.max(after, firstDueAt), zone);
   const lastDay =
     getLocalDay(findNextMorning(now), zone) + OVERDUE_NOTICE_DAY_COUNT - 1;
-  const source: ReminderSource = after => {
+  const findNextNotice: ReminderSource = after => {
     const fireAt = findNextMorning(after);
     const day = getLocalDay(fireAt, zone);
     if (day > lastDay) {
@@ -80,7 +80,7 @@ export const listOverdueSources = (
     const isLast = day === lastDay;
     return { kind: 'overdueReviews', fireAt, itemCount, isLast };
   };
-  return [source];
+  return [findNextNotice];
 };
 
 const createExtraReviewSource =

@@ -97,8 +97,8 @@ export const replaceUserData = (data: UserData): SaveThunk<void> =>
 const wipeDeviceData =
   (): AppThunk<Promise<void>> =>
   (dispatch, getState, { database, storageQueue }) =>
-    storageQueue.run(async () => {
-      await database.cleanUp();
+    storageQueue.runJob(async () => {
+      await database.cleanUpStore();
       await database.wipeDeviceData();
       const entitlement = selectEntitlement(getState());
       dispatch(deviceDataChanged({ ...DEFAULT_DEVICE_DATA, entitlement }));
@@ -116,7 +116,7 @@ export const wipeAllData =
     }
     // A failed step must not leave the data of the later steps on the device.
     for (const runStep of [
-      () => refillQueue.run(() => scheduler.cancelAll()),
+      () => refillQueue.runJob(() => scheduler.cancelAll()),
       () => dispatch(wipeDeviceData()),
       () => files.deleteTemporaryFiles(),
     ]) {

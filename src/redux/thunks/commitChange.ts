@@ -31,7 +31,7 @@ export const commitChange =
     createChange: (time: TimeContext) => SaveThunk<Value>,
   ): SaveThunk<Value> =>
   (dispatch, getState, { storageQueue }) =>
-    storageQueue.run(async () => {
+    storageQueue.runJob(async () => {
       if (selectLoadStatus(getState()) !== 'ready') {
         return createFailure({ code: 'storageFailed' });
       }

@@ -21,7 +21,7 @@ export const storeDeviceValue =
       return;
     }
     try {
-      await storageQueue.run(() =>
+      await storageQueue.runJob(() =>
         database.saveDeviceValue(name, getState().device[name]),
       );
     } catch {

@@ -13,8 +13,8 @@ export const waitUntilIdle =
   (): AppThunk<Promise<void>> =>
   async (_, __, { storageQueue, refillQueue }) => {
     do {
-      await storageQueue.drain();
-      await refillQueue.drain();
+      await storageQueue.waitForJobs();
+      await refillQueue.waitForJobs();
     } while (!storageQueue.isIdle() || !refillQueue.isIdle());
   };
 
@@ -38,7 +38,7 @@ export const handleLifecycleChange =
       return;
     }
     if (isForeground) {
-      reminderWriter.invalidate();
+      reminderWriter.invalidateSentState();
       dispatch(refreshEntitlement());
     }
     await dispatch(syncWithClock());

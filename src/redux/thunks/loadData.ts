@@ -14,20 +14,20 @@ export const cleanUpStorage =
   (): AppThunk<Promise<void>> =>
   (dispatch, _, { database, storageQueue }) =>
     storageQueue
-      .run(database.cleanUp)
+      .runJob(database.cleanUpStore)
       .catch(() => dispatch(logDiagnostic('storageWriteFailed')));
 
 /** Reads storage unless it is already loaded, and resolves to whether the data is available. */
 export const loadData =
   (): AppThunk<Promise<boolean>> =>
   (dispatch, getState, { database, storageQueue }) =>
-    storageQueue.run(async () => {
+    storageQueue.runJob(async () => {
       if (selectLoadStatus(getState()) === 'ready') {
         return true;
       }
       try {
         const { launchData, deviceData, summarySession } =
-          await database.open();
+          await database.readLaunchData();
         dispatch(userDataLoaded(launchData));
         dispatch(deviceDataChanged(deviceData));
         dispatch(unseenSummaryLoaded(summarySession));

@@ -24,10 +24,10 @@ const writeChange =
     const { collection, id, after } = change;
     const { actions } = RECORD_SLICES[collection];
     if (after) {
-      await database.collections[collection].save(after);
+      await database.collections[collection].saveRecord(after);
       dispatch(actions.recordSaved({ record: after }));
     } else {
-      await database.collections[collection].remove(id);
+      await database.collections[collection].removeRecord(id);
       dispatch(actions.recordDeleted({ id }));
     }
     return createSuccess(change);

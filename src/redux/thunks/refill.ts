@@ -53,7 +53,7 @@ const readSystemState =
     ) {
       await dispatch(updateDeviceFlags({ notificationAsked: true }));
     }
-    await reminderWriter.prepare(selectSchedulerLabels(getState()), [
+    await reminderWriter.prepareRefill(selectSchedulerLabels(getState()), [
       permission,
       deliverySettings?.exactAlarmsAllowed,
       selectZone(getState()).id,
@@ -77,7 +77,7 @@ const writeReminders =
       SYSTEM_SLOT_COUNT - keptIds.length,
     );
     const requests = reminders.map(buildRequest);
-    const refused = await reminderWriter.replace({
+    const refused = await reminderWriter.replaceReminders({
       listed: snapshot.listed,
       keptIds,
       requests,
@@ -176,7 +176,7 @@ export const refillReminders =
   (dispatch, getState, { refillQueue }) => {
     const refill =
       waitingRefills.get(refillQueue) ??
-      refillQueue.run(async () => {
+      refillQueue.runJob(async () => {
         waitingRefills.delete(refillQueue);
         // Unread records must not look like an empty plan and cancel everything.
         if (selectLoadStatus(getState()) !== 'ready') {

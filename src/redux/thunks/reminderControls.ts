@@ -30,9 +30,12 @@ export const sendTransientReminder =
       return dispatch(refillReminders());
     }
     // No refill runs while the records are unreadable.
-    return refillQueue.run(async () => {
-      await reminderWriter.prepare(selectSchedulerLabels(getState()), null);
-      await reminderWriter.schedule(
+    return refillQueue.runJob(async () => {
+      await reminderWriter.prepareRefill(
+        selectSchedulerLabels(getState()),
+        null,
+      );
+      await reminderWriter.scheduleRequest(
         selectRequestBuilder(getState())(transientReminder),
       );
     });

@@ -79,7 +79,7 @@ export const markSummarySeen =
   (dispatch, _, { database, storageQueue }) => {
     dispatch(summarySeen());
     return storageQueue
-      .run(database.clearUnseenSummary)
+      .runJob(database.clearUnseenSummary)
       .catch(() => dispatch(logDiagnostic('storageWriteFailed')));
   };
 
@@ -87,7 +87,7 @@ export const markSummarySeen =
 export const loadFinishedSessions =
   (): SaveThunk<SpecialSession[]> =>
   (dispatch, getState, { database, storageQueue }) =>
-    storageQueue.run(async () => {
+    storageQueue.runJob(async () => {
       const loaded = selectFinishedSessions(getState());
       if (loaded) {
         return createSuccess(loaded);

@@ -16,7 +16,7 @@ export const clearDiagnosticsIfOff = (): AppThunk => (dispatch, getState) => {
 export const updateSettings = (changes: Partial<Settings>): SaveThunk<void> =>
   commitChange(() => async (dispatch, getState, { database }) => {
     const settings = { ...selectSettings(getState()), ...changes };
-    await database.settings.save(settings);
+    await database.settings.saveValue(settings);
     dispatch(settingsSaved(settings));
     dispatch(clearDiagnosticsIfOff());
     return createSuccess(undefined);

@@ -28,7 +28,7 @@ type Replacement = {
 
 /** Sends the scheduler only what differs from what this process last sent. */
 export class ReminderWriter {
-  /** True when a scheduler call has failed for good since `prepare` began. */
+  /** True when a scheduler call has failed for good since `prepareRefill` began. */
   hasFailed = false;
   private readonly scheduler: ReminderScheduler;
   private readonly clock: Clock;
@@ -43,12 +43,15 @@ export class ReminderWriter {
   }
 
   /** Makes the next refill send everything again, since a listed alarm can be dead. */
-  invalidate(): void {
+  invalidateSentState(): void {
     this.sentConditions = null;
   }
 
   /** Starts a refill. A change of `labels` or `systemState` rewrites every reminder. */
-  async prepare(labels: SchedulerLabels, systemState: unknown): Promise<void> {
+  async prepareRefill(
+    labels: SchedulerLabels,
+    systemState: unknown,
+  ): Promise<void> {
     this.hasFailed = false;
     const conditions = JSON.stringify([labels, systemState]);
     if (conditions === this.sentConditions) {
@@ -58,12 +61,12 @@ export class ReminderWriter {
     this.sentRequests.clear();
     this.sentLiveCountdown = undefined;
     if (!(await this.attemptCall(() => this.scheduler.configure(labels)))) {
-      this.invalidate();
+      this.invalidateSentState();
     }
   }
 
   /** Resolves to false when the system refuses every attempt. */
-  schedule(request: ReminderRequest): Promise<boolean> {
+  scheduleRequest(request: ReminderRequest): Promise<boolean> {
     return this.attemptCall(() => this.scheduler.schedule(request));
   }
 
@@ -72,7 +75,7 @@ export class ReminderWriter {
    * without an alarm. The previous coverage notice is cancelled last, so it
    * still announces the gap if the system refuses everything else.
    */
-  async replace({
+  async replaceReminders({
     listed,
     keptIds,
     requests,
@@ -86,14 +89,14 @@ export class ReminderWriter {
         fireAt > this.clock.getNow() && hasReminderKind(id, ['coverageEnd']),
     );
     for (const { id } of obsolete.filter(other => other !== previousNotice)) {
-      await this.cancel(id);
+      await this.cancelReminder(id);
     }
 
     // One slot is the notice's, whether or not a previous notice holds it.
     const maxPendingCount = SYSTEM_SLOT_COUNT - (previousNotice ? 0 : 1);
     for (const request of requests) {
       if (!this.isUpToDate(request)) {
-        await this.write(request, maxPendingCount);
+        await this.writeRequest(request, maxPendingCount);
       }
     }
     const refused = requests.filter(({ id }) => !this.pendingIds.has(id));
@@ -114,14 +117,14 @@ export class ReminderWriter {
   ): Promise<void> {
     const cancelPrevious = async () => {
       if (previousId !== undefined && previousId !== notice?.id) {
-        await this.cancel(previousId);
+        await this.cancelReminder(previousId);
       }
     };
     if (!notice || this.pendingIds.size >= SYSTEM_SLOT_COUNT) {
       await cancelPrevious();
     }
     if (notice && !this.isUpToDate(notice)) {
-      await this.write(notice, SYSTEM_SLOT_COUNT);
+      await this.writeRequest(notice, SYSTEM_SLOT_COUNT);
     }
     if (notice && this.pendingIds.has(notice.id)) {
       await cancelPrevious();
@@ -146,17 +149,20 @@ export class ReminderWriter {
   }
 
   /** Over the cap iOS drops a reminder without an error, so that is never tried. */
-  private async write(request: ReminderRequest, maxPendingCount: number) {
+  private async writeRequest(
+    request: ReminderRequest,
+    maxPendingCount: number,
+  ) {
     const { id } = request;
     if (!this.pendingIds.has(id) && this.pendingIds.size >= maxPendingCount) {
       this.hasFailed = true;
-    } else if (await this.schedule(request)) {
+    } else if (await this.scheduleRequest(request)) {
       this.pendingIds.add(id);
       this.sentRequests.set(id, request);
     }
   }
 
-  private async cancel(id: string): Promise<void> {
+  private async cancelReminder(id: string): Promise<void> {
     if (
       this.pendingIds.has(id) &&
       (await this.attemptCall(() => this.scheduler.cancel(id)))

@@ -35,7 +35,7 @@ describe('storage of format 1', () => {
 
   test('opens with its past runs', async () => {
     const database = createDatabase(createUpgradedApp().storage);
-    await database.open();
+    await database.readLaunchData();
     expect(await database.readFinishedSessions()).toMatchObject([
       listStored('sessions')[0],
     ]);

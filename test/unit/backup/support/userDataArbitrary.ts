@@ -13,29 +13,32 @@ import { createTime } from '../../../support/time';
 
 const { now, zone } = createTime();
 
-const record = fields => fc.record(fields, { noNullPrototype: true });
-const integer = (min: number, max: number) => fc.integer({ min, max });
-const list = arbitrary =>
+const createRecordArbitrary = fields =>
+  fc.record(fields, { noNullPrototype: true });
+const createIntegerArbitrary = (min: number, max: number) =>
+  fc.integer({ min, max });
+const createListArbitrary = arbitrary =>
   fc.uniqueArray(arbitrary, { selector: ({ id }) => id, maxLength: 5 });
 
 const character = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
   fc.constantFrom(...'寸晷😀é"\\<&{}$ \n\0\u2028\ufffd', '\ud83d'),
 );
-const text = (maxLength: number) =>
+const createTextArbitrary = (maxLength: number) =>
   fc
     .string({ unit: character, maxLength, size: 'max' })
     .map(value => value.trim());
-const title = (maxLength: number) => text(maxLength).filter(Boolean);
+const createTitleArbitrary = (maxLength: number) =>
+  createTextArbitrary(maxLength).filter(Boolean);
 
-const pastInstant = integer(now - 40 * DAY_MS, now);
-const instant = integer(now - 10 * DAY_MS, now + 20 * DAY_MS);
-const dailyWindow = record({
-  startMinute: integer(0, 1439),
-  endMinute: integer(0, 1439),
+const pastInstant = createIntegerArbitrary(now - 40 * DAY_MS, now);
+const instant = createIntegerArbitrary(now - 10 * DAY_MS, now + 20 * DAY_MS);
+const dailyWindow = createRecordArbitrary({
+  startMinute: createIntegerArbitrary(0, 1439),
+  endMinute: createIntegerArbitrary(0, 1439),
 });
 
-const settings = record({
+const settings = createRecordArbitrary({
   theme: fc.constantFrom('light', 'dark', 'system'),
   textSize: fc.constantFrom('S', 'M', 'L'),
   language: fc.constantFrom('zh', 'en', 'system'),
@@ -48,28 +51,29 @@ const settings = record({
   tollFreeNoticeOn: fc.boolean(),
 });
 
-const countdown = record({
+const countdown = createRecordArbitrary({
   id: fc.uuid(),
-  title: title(40),
-  targetDate: integer(fromIsoDate('1900-01-31'), fromIsoDate('2100-12-31')).map(
-    toIsoDate,
-  ),
+  title: createTitleArbitrary(40),
+  targetDate: createIntegerArbitrary(
+    fromIsoDate('1900-01-31'),
+    fromIsoDate('2100-12-31'),
+  ).map(toIsoDate),
   repeatYearly: fc.boolean(),
   calendar: fc.constantFrom('gregorian', 'lunar'),
   noticeDays: fc.subarray([0, 1, 3, 7]),
   createdAt: pastInstant,
 });
 
-const memoryItem = record({
+const memoryItem = createRecordArbitrary({
   id: fc.uuid(),
-  title: title(60),
-  note: text(500),
+  title: createTitleArbitrary(60),
+  note: createTextArbitrary(500),
   startAt: pastInstant,
   articleId: fc.option(fc.constant('loushi-ming')),
   countdownId: fc.option(fc.uuid()),
   extraReviewedAt: fc.option(pastInstant),
-  forgotCount: integer(0, 2),
-  reviewedCount: integer(0, 8),
+  forgotCount: createIntegerArbitrary(0, 2),
+  reviewedCount: createIntegerArbitrary(0, 8),
 }).map(({ forgotCount, reviewedCount, ...fields }) =>
   [
     ...Array(forgotCount).fill('forgot'),
@@ -83,17 +87,17 @@ const memoryItem = record({
 
 const taskFields = {
   id: fc.uuid(),
-  title: title(60),
-  note: text(500),
+  title: createTitleArbitrary(60),
+  note: createTextArbitrary(500),
   enabled: fc.constantFrom(true, true, false),
   state: fc.constantFrom('active', 'active', 'done'),
   keepReminding: fc.boolean(),
   activatedAt: pastInstant,
   occurrenceLog: fc.array(
-    record({
+    createRecordArbitrary({
       occurrenceAt: pastInstant,
       outcome: fc.constantFrom('done', 'skipped', 'snoozed'),
-      recordedAt: integer(now - HOUR_MS, now),
+      recordedAt: createIntegerArbitrary(now - HOUR_MS, now),
     }),
     { maxLength: 3 },
   ),
@@ -105,26 +109,35 @@ const repeatFields = {
   ...taskFields,
   startAt: instant,
   startOffsetMin: offsetMinutes,
-  endAt: fc.option(integer(now + 20 * DAY_MS, now + 400 * DAY_MS)),
+  endAt: fc.option(
+    createIntegerArbitrary(now + 20 * DAY_MS, now + 400 * DAY_MS),
+  ),
   endOffsetMin: offsetMinutes,
 };
 
 const task = fc.oneof(
-  record({ ...taskFields, mode: fc.constant('once'), at: instant }),
-  record({
+  createRecordArbitrary({
+    ...taskFields,
+    mode: fc.constant('once'),
+    at: instant,
+  }),
+  createRecordArbitrary({
     ...repeatFields,
     mode: fc.constant('interval'),
-    intervalValue: integer(5, 200),
+    intervalValue: createIntegerArbitrary(5, 200),
     intervalUnit: fc.constantFrom('min', 'hour', 'day'),
     dailyWindow: fc.option(dailyWindow, { freq: 2 }),
   }),
-  record({
+  createRecordArbitrary({
     ...repeatFields,
     mode: fc.constant('calendar'),
     calendarRule: fc.oneof(
-      record({ kind: fc.constantFrom('workdays', 'restDays') }),
-      record({ kind: fc.constant('monthly'), dayOfMonth: integer(1, 31) }),
-      record({
+      createRecordArbitrary({ kind: fc.constantFrom('workdays', 'restDays') }),
+      createRecordArbitrary({
+        kind: fc.constant('monthly'),
+        dayOfMonth: createIntegerArbitrary(1, 31),
+      }),
+      createRecordArbitrary({
         kind: fc.constant('weekdays'),
         weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
       }),
@@ -132,21 +145,21 @@ const task = fc.oneof(
   }),
 );
 
-const specialPlan = record({
+const specialPlan = createRecordArbitrary({
   id: fc.uuid(),
-  name: title(40),
-  workMin: integer(1, 180),
-  restMin: integer(1, 60),
-  cycles: integer(1, 12),
+  name: createTitleArbitrary(40),
+  workMin: createIntegerArbitrary(1, 180),
+  restMin: createIntegerArbitrary(1, 60),
+  cycles: createIntegerArbitrary(1, 12),
 });
 
 /** A run that started up to four hours ago, after one of `rules` was applied now. */
-const session = (...rules) =>
+const createSessionArbitrary = (...rules) =>
   fc
     .tuple(
       specialPlan,
       fc.uuid(),
-      integer(0, 4 * HOUR_MS),
+      createIntegerArbitrary(0, 4 * HOUR_MS),
       fc.constantFrom(...rules),
     )
     .map(([plan, id, ageMs, applyRule]) =>
@@ -154,14 +167,16 @@ const session = (...rules) =>
     );
 
 /** Varies every field of every record type. */
-export const userDataArbitrary = record({
+export const userDataArbitrary = createRecordArbitrary({
   settings,
-  countdowns: list(countdown),
-  memoryItems: list(memoryItem),
-  tasks: list(task),
-  specialPlans: list(specialPlan),
-  finishedSessions: list(session(stopSession)),
-  activeSession: session(advanceSession, pauseSession, skipPhase).map(run =>
-    run.phase === 'finished' ? null : run,
-  ),
+  countdowns: createListArbitrary(countdown),
+  memoryItems: createListArbitrary(memoryItem),
+  tasks: createListArbitrary(task),
+  specialPlans: createListArbitrary(specialPlan),
+  finishedSessions: createListArbitrary(createSessionArbitrary(stopSession)),
+  activeSession: createSessionArbitrary(
+    advanceSession,
+    pauseSession,
+    skipPhase,
+  ).map(run => (run.phase === 'finished' ? null : run)),
 });
