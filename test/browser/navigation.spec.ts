@@ -14,13 +14,12 @@ const pressRentNotification = async (app: AppDriver) => {
 const getSelectedTab = ({ page }: AppDriver) =>
   page.getByRole('tab', { selected: true });
 
-const expectToastAbove = async (app: AppDriver, control: Locator) => {
-  await expect(async () => {
-    const toastBox = await app.page.getByRole('status').boundingBox();
-    const controlBox = await control.boundingBox();
-    expect(toastBox.y + toastBox.height).toBeLessThan(controlBox.y);
+const expectAbove = (upper: Locator, lower: Locator) =>
+  expect(async () => {
+    const upperBox = await upper.boundingBox();
+    const lowerBox = await lower.boundingBox();
+    expect(upperBox.y + upperBox.height).toBeLessThan(lowerBox.y);
   }).toPass();
-};
 
 test.beforeEach(async ({ app }) => {
   await app.open('/today');
@@ -139,7 +138,7 @@ test('a toast clears the strip of a running plan', async ({ app }) => {
   await app.openTab('Tasks');
   await app.pressButton('Complete Rent');
 
-  await expectToastAbove(app, app.getButton(/^Focus/));
+  await expectAbove(app.page.getByRole('status'), app.getButton(/^Focus/));
 });
 
 test('a toast clears the answer buttons of a review', async ({ app }) => {
@@ -147,7 +146,20 @@ test('a toast clears the answer buttons of a review', async ({ app }) => {
   await app.openTab('Review');
   await app.pressButton('Review in one go');
 
-  await expectToastAbove(app, app.getButton('Forgot'));
+  await expectAbove(app.page.getByRole('status'), app.getButton('Forgot'));
+});
+
+test("a page's last control scrolls clear of a toast", async ({
+  app,
+  page,
+}) => {
+  await app.pressButton('Complete Rent');
+  await app.openTab('Mine');
+  const lastControl = app.getButton('Wipe all data');
+  await lastControl.evaluate(element => element.scrollIntoView());
+  await app.getButton('Undo').hover();
+
+  await expectAbove(lastControl, page.getByRole('status'));
 });
 
 test('a search survives a rotation while an essay is open', async ({

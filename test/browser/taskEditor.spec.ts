@@ -97,6 +97,16 @@ test('"More" scrolls its choices into view', async ({ app, page }) => {
   await expect(page.getByRole('radio', { name: 'Monthly' })).toBeInViewport();
 });
 
+test('scrolling to a field leaves the sheet in place', async ({ app }) => {
+  await startNewTask(app, 'Parcel');
+  await app.getButton('Save').hover();
+  const expectedBox = await app.getButton('Save').boundingBox();
+
+  await app.getField('Note').evaluate(element => element.scrollIntoView());
+
+  expect(await app.getButton('Save').boundingBox()).toEqual(expectedBox);
+});
+
 test('a sentence that holds only a time keeps it and asks for a title', async ({
   app,
 }) => {

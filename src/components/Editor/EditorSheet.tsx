@@ -99,6 +99,8 @@ export const EditorSheet = ({ title, editor, height, children }: Props) => {
             snapPoints={snapPoints}
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
+            // Also removes the padding that the library adds below the screen.
+            overDragResistanceFactor={0}
             enablePanDownToClose={!isDirty}
             animationConfigs={SLIDE_ANIMATION}
             keyboardBlurBehavior="restore"

@@ -53,7 +53,7 @@ export const ListPage = <Item,>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      contentContainerStyle={props.addAction ? styles.aboveFab : styles.end}
+      contentContainerStyle={styles.scrollContent}
     />
   </PageFrame>
 );

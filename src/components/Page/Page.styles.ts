@@ -11,6 +11,6 @@ export const CONTENT_COLUMN: ViewStyle = {
 export const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, gap: SPACING.lg, paddingTop: SPACING.lg },
   row: { ...CONTENT_COLUMN, paddingTop: SPACING.md },
-  end: { paddingBottom: SPACING.xxl },
-  aboveFab: { paddingBottom: FAB_SIZE + SPACING.xxxl },
+  // The last control can scroll clear of the add button and of a toast.
+  scrollContent: { paddingBottom: FAB_SIZE + SPACING.xxxl },
 });

@@ -13,7 +13,7 @@ export const Page = ({ children, ...props }: Props) => (
       tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={props.addAction ? styles.aboveFab : styles.end}
+      contentContainerStyle={styles.scrollContent}
     >
       <Hero {...props} />
       <View style={styles.content}>{children}</View>
