@@ -9,15 +9,19 @@ it("returns to Today when Android's Back closes a task opened there", async () =
   await app.store.dispatch(
     saveDraft('tasks', task, () => ({ ok: true, value: task })),
   );
+  const { BackHandler, Dimensions } = require('react-native');
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } });
   const screen = await app.renderApp();
   const { act, fireEventAsync } = require('@testing-library/react-native/pure');
-  const { DeviceEventEmitter } = require('react-native');
+  // Jest resolves the iOS BackHandler, which never calls its listeners.
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await fireEventAsync.press(screen.getByText(task.title));
   expect(
     screen.getByRole('tab', { name: 'Tasks', selected: true }),
   ).toBeTruthy();
 
-  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
+  await act(async () => handleBackPress());
 
   expect(
     screen.getByRole('tab', { name: 'Today', selected: true }),
