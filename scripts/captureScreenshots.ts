@@ -32,7 +32,7 @@ const captureScreenshots = async () => {
         timezoneId: 'Asia/Shanghai',
       });
       const app = new AppDriver(page, server.baseUrl);
-      await app.open('/tools');
+      await app.openLink('/tools');
       await app.preview.loadSample();
       await openScreen(app, SCREENS[name], getTranslator(language));
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });

@@ -100,10 +100,10 @@ export class PreviewController {
   }
 
   /** A negative `durationMs` sets the clock back. */
-  advance(durationMs: number): Promise<void> {
+  advanceBy(durationMs: number): Promise<void> {
     return this.runCommand(async () => {
       if (durationMs >= 0) {
-        await this.phone.advance(durationMs);
+        await this.phone.advanceBy(durationMs);
       } else {
         this.phone.clock.adjustBy(durationMs);
       }
@@ -160,7 +160,7 @@ export class PreviewController {
 
   private pollLiveClock() {
     if (this.commandQueue.isIdle()) {
-      this.runCommand(() => this.phone.advance(0));
+      this.runCommand(() => this.phone.advanceBy(0));
     }
   }
 }

@@ -19,7 +19,7 @@ export const createPreviewHandle = (controller: PreviewController) => {
   const { phone, store } = controller;
   const { scheduler } = phone;
   return {
-    advance: (durationMs: number) => controller.advance(durationMs),
+    advance: (durationMs: number) => controller.advanceBy(durationMs),
     setActive: (isActive: boolean) =>
       controller.runCommand(() => phone.setActive(isActive)),
     pending: () => controller.runCommand(() => scheduler.pending()),

@@ -45,12 +45,12 @@ export class SandboxStore implements EntitlementService {
   subscribe = this.updates.subscribe;
 
   async getProduct() {
-    await this.connect();
+    await this.connectToStore();
     return PRODUCT;
   }
 
   async purchase() {
-    await this.connect();
+    await this.connectToStore();
     if (this.outcome === 'cancel') {
       throw new StoreError('cancelled');
     }
@@ -61,19 +61,19 @@ export class SandboxStore implements EntitlementService {
   }
 
   async restore() {
-    await this.connect();
+    await this.connectToStore();
     const expiry = await this.readExpiry(ACCOUNT_KEY);
     await this.storage.setMany({ [RECEIPT_KEY]: String(expiry) });
     return this.readReceipt();
   }
 
   async current() {
-    await this.connect();
+    await this.connectToStore();
     return this.readReceipt();
   }
 
   openManagement() {
-    return this.connect();
+    return this.connectToStore();
   }
 
   async approvePendingPurchase(): Promise<void> {
@@ -85,7 +85,7 @@ export class SandboxStore implements EntitlementService {
     return this.storage.removeMany([RECEIPT_KEY]);
   }
 
-  private async connect() {
+  private async connectToStore() {
     if (this.outcome === 'unavailable') {
       throw new StoreError('unavailable');
     }

@@ -85,7 +85,7 @@ export class SimulatedPhone {
   }
 
   /** Lets time pass, delivering each reminder at its time. In the background only Android wakes the app. */
-  async advance(durationMs: number): Promise<void> {
+  async advanceBy(durationMs: number): Promise<void> {
     const endAt = this.clock.getNow() + durationMs;
     let alarm = this.scheduler.findNextAlarm();
     while (alarm && this.scheduler.getAlarmTime(alarm) <= endAt) {

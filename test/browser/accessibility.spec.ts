@@ -58,7 +58,7 @@ for (const { language, colorScheme, viewport } of CONFIGURATIONS) {
 
     for (const [name, screen] of Object.entries(SCREENS)) {
       test(`${name} is accessible`, async ({ app, page }) => {
-        await app.open('/tools');
+        await app.openLink('/tools');
         await app.loadBackup({ settings: { language, textSize: 'L' } });
         await app.preview.loadSample();
         await openScreen(app, screen, getTranslator(language));

@@ -17,7 +17,7 @@ const pickImportFile = async (app: AppDriver, text: string) => {
 let originalText: string;
 
 test.beforeEach(async ({ app }) => {
-  await app.open('mine');
+  await app.openLink('mine');
   await app.preview.load(FORMAT_1_TEXT);
   originalText = await app.preview.dump();
 });

@@ -36,7 +36,7 @@ for (const { language, locale, ...texts } of LANGUAGE_CASES) {
       page,
     }) => {
       const label = t('tasks.editor.start');
-      await app.open('/tasks/new');
+      await app.openLink('/tasks/new');
       await app.fillField(t('common.title'), 'Work');
       await app.chooseOption(t('tasks.editor.repeat'));
       await app.pickValue(t('common.dateOf', { label }), '2027-01-29');
@@ -60,7 +60,7 @@ for (const { language, locale, ...texts } of LANGUAGE_CASES) {
       app,
       page,
     }) => {
-      await app.open('/today');
+      await app.openLink('/today');
       await app.pressButton(t('countdowns.add'));
       await app.fillField(t('common.title'), 'Birthday');
       await app.pressButton(t('common.more'));
@@ -81,7 +81,7 @@ for (const { language, locale, ...texts } of LANGUAGE_CASES) {
     test('make-up day and toll notices survive export and import', async ({
       app,
     }) => {
-      await app.open('/tools/holidays');
+      await app.openLink('/tools/holidays');
       await app.toggleSwitch(t('mine.switches.makeUpDayNoticeOn.label'));
       await app.toggleSwitch(t('mine.switches.tollFreeNoticeOn.label'));
       await app.reimportBackup();
@@ -97,7 +97,7 @@ for (const { language, locale, ...texts } of LANGUAGE_CASES) {
       app,
       page,
     }) => {
-      await app.open('/tools/leave');
+      await app.openLink('/tools/leave');
       await app.pressButton(t('calculators.leave.more'));
       await app.pressButton(t('calculators.leave.more'));
       const plan = page.getByRole('group', {
@@ -116,7 +116,7 @@ for (const { language, locale, ...texts } of LANGUAGE_CASES) {
     test('a task from quick add survives export and import', async ({
       app,
     }) => {
-      await app.open('/tasks', { now: '2027-02-04T07:00:00+08:00' });
+      await app.openLink('/tasks', { now: '2027-02-04T07:00:00+08:00' });
       await app.fillField(t('tasks.quickAdd.label'), texts.sentence);
       await app.pressButton(t('tasks.quickAdd.submit'));
       await app.pressButton(t('common.save'));

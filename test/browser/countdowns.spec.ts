@@ -12,20 +12,20 @@ const EXAM = {
 test('acceptance check 1: a new countdown drops by one at midnight', async ({
   app,
 }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.pressButton('Add countdown');
   await app.fillField('Title', 'Exam');
   await app.pickValue('Target date', '2027-01-17');
   await app.pressButton('Save');
   await expect(app.getText('Exam – 10 days')).toBeVisible();
 
-  await app.restart();
+  await app.restartApp();
   await app.preview.advance(16 * HOUR_MS);
   await expect(app.getText('Exam – 9 days')).toBeVisible();
 });
 
 test('an empty editor saves nothing and marks both fields', async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.pressButton('Add your first');
   await app.pressButton('Save');
   await expect(app.getText('This is required')).toHaveCount(2);
@@ -35,7 +35,7 @@ test('an empty editor saves nothing and marks both fields', async ({ app }) => {
 test('"Repeat yearly" rolls a passed countdown to next year', async ({
   app,
 }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.loadBackup({ countdowns: [{ ...EXAM, targetDate: '2027-01-05' }] });
   await app.getText('Exam – 2 days ago').click();
   await app.toggleSwitch('Repeat yearly');
@@ -46,7 +46,7 @@ test('"Repeat yearly" rolls a passed countdown to next year', async ({
 test('a long press deletes after a confirmation, with Undo', async ({
   app,
 }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.loadBackup({ countdowns: [EXAM] });
   await app.getText('Exam – 10 days').click({ delay: 900 });
   await app.pressDialogButton('Delete');
@@ -56,7 +56,7 @@ test('a long press deletes after a confirmation, with Undo', async ({
 });
 
 test('deleting from an edited draft closes the editor', async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.loadBackup({ countdowns: [EXAM] });
   await app.getText('Exam – 10 days').click();
   await app.fillField('Title', 'Changed');

@@ -4,7 +4,7 @@ test('acceptance check 7: badges days off, make-up days and toll-free days', asy
   app,
   page,
 }) => {
-  await app.open('/tools/holidays/2027-10');
+  await app.openLink('/tools/holidays/2027-10');
   const nationalDay = page.getByTestId('day-2027-10-01');
   await expect(nationalDay).toContainText('休');
   await expect(nationalDay.getByTestId('toll-free-icon')).toBeVisible();
@@ -20,7 +20,7 @@ test("a day's detail gives its period and the toll rule", async ({
   app,
   page,
 }) => {
-  await app.open('/tools/holidays/2027-02');
+  await app.openLink('/tools/holidays/2027-02');
   await page.getByTestId('day-2027-02-08').click();
   for (const text of [
     'Spring Festival · Day off',
@@ -37,7 +37,7 @@ test('arrows and swipes cross a year, and "Today" returns', async ({
   app,
   page,
 }) => {
-  await app.open('/tools/holidays/2026-10');
+  await app.openLink('/tools/holidays/2026-10');
   await app.pressButton('Next month');
   await app.swipeHorizontally(page.getByTestId('day-2026-11-13'), -120);
   await app.swipeHorizontally(page.getByTestId('day-2026-12-18'), -120);
@@ -50,7 +50,7 @@ test('arrows and swipes cross a year, and "Today" returns', async ({
 test('the year picker reaches an unpublished year, which says so', async ({
   app,
 }) => {
-  await app.open('/tools/holidays');
+  await app.openLink('/tools/holidays');
   await app.pressButton(/^Choose year and month/);
   await app.pressButton('Year: 2027');
   await app.chooseOption('2039');
@@ -67,13 +67,13 @@ for (const [month, message] of [
   ['2101-01', /^Out of supported range/],
 ] as const) {
   test(`the link to ${month} explains itself`, async ({ app }) => {
-    await app.open(`/tools/holidays/${month}`);
+    await app.openLink(`/tools/holidays/${month}`);
     await expect(app.getText(message)).toBeVisible();
   });
 }
 
 test('a festival added as a countdown marks its day', async ({ app, page }) => {
-  await app.open('/tools/holidays/2027-09?day=15');
+  await app.openLink('/tools/holidays/2027-09?day=15');
   await app.pressButton('Add as countdown');
   await app.pressButton('Save');
   await expect(page.getByTestId('day-2027-09-15')).toHaveAccessibleName(
@@ -95,7 +95,7 @@ test.describe('in Chinese', () => {
     app,
     page,
   }) => {
-    await app.open('/tools/holidays/2027-02');
+    await app.openLink('/tools/holidays/2027-02');
     await expect(page.getByTestId('day-2027-02-03')).toContainText('廿七');
     await expect(page.getByTestId('day-2027-02-04')).toContainText('立春');
     await expect(page.getByTestId('day-2027-02-05')).toContainText('除夕');
@@ -105,7 +105,7 @@ test.describe('in Chinese', () => {
     app,
     page,
   }) => {
-    await app.open('/tools/leave');
+    await app.openLink('/tools/leave');
     await app.pressButton('少请一天');
     const plan = page.getByRole('group', { name: '端午节' });
     await expect(plan).toContainText('6月5日 – 6月9日');

@@ -7,7 +7,7 @@ const getHeading = (app: AppDriver, name: string) =>
 test('an essay shows its author, era, original and appreciation', async ({
   app,
 }) => {
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
 
   await app.pressButton(/^陋室铭/);
 
@@ -18,7 +18,7 @@ test('an essay shows its author, era, original and appreciation', async ({
 });
 
 test('an excerpt says so', async ({ app }) => {
-  await app.open('/tools/other/quanxue');
+  await app.openLink('/tools/other/quanxue');
 
   await expect(app.getText(/^战国 · 荀子 · Excerpt/)).toBeVisible();
 });
@@ -26,7 +26,7 @@ test('an excerpt says so', async ({ app }) => {
 test('a tip past the twentieth is free and names its authority', async ({
   app,
 }) => {
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
   await app.chooseOption('Life tips');
   await app.fillField('Search', '躲雷');
 
@@ -42,7 +42,7 @@ test('no article text loads until an article opens', async ({ app, page }) => {
       textRequestCount += 1;
     }
   });
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
   await expect(app.getButton(/^桃花源记/)).toBeVisible();
   expect(textRequestCount).toBe(0);
 
@@ -53,7 +53,7 @@ test('no article text loads until an article opens', async ({ app, page }) => {
 });
 
 test('the search is kept after going back from an essay', async ({ app }) => {
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
   await app.fillField('Search', '诸葛亮');
   await app.pressButton(/^诫子书/);
 
@@ -64,7 +64,7 @@ test('the search is kept after going back from an essay', async ({ app }) => {
 });
 
 test('clearing a search without results restores the list', async ({ app }) => {
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
   await app.fillField('Search', '莎士比亚');
   await expect(app.getText('Nothing found')).toBeVisible();
 
@@ -74,7 +74,7 @@ test('clearing a search without results restores the list', async ({ app }) => {
 });
 
 test('Next opens the following essay at its beginning', async ({ app }) => {
-  await app.open('/tools/other/taohuayuan-ji');
+  await app.openLink('/tools/other/taohuayuan-ji');
 
   await app.pressButton('岳阳楼记 Next');
 
@@ -82,7 +82,7 @@ test('Next opens the following essay at its beginning', async ({ app }) => {
 });
 
 test('going back from a linked tip shows the tips', async ({ app }) => {
-  await app.open('/tools/other/leiyu');
+  await app.openLink('/tools/other/leiyu');
 
   await app.pressButton('Back');
 
@@ -90,7 +90,7 @@ test('going back from a linked tip shows the tips', async ({ app }) => {
 });
 
 test('a link to an unknown article offers the list', async ({ app }) => {
-  await app.open('/tools/other/missing');
+  await app.openLink('/tools/other/missing');
   await expect(app.getText('Article not found')).toBeVisible();
 
   await app.pressButton('Browse all articles');
@@ -99,7 +99,7 @@ test('a link to an unknown article offers the list', async ({ app }) => {
 });
 
 test('the reading view follows the text size setting', async ({ app }) => {
-  await app.open('/tools/other/loushi-ming');
+  await app.openLink('/tools/other/loushi-ming');
   await expect(app.getText(/^山不在高/)).toHaveCSS('font-size', '19px');
 
   await app.loadBackup({ settings: { textSize: 'L' } });
@@ -111,7 +111,7 @@ test.describe('on a tablet', () => {
   test.use({ viewport: TABLET_VIEWPORT });
 
   test('an essay opens beside the list', async ({ app }) => {
-    await app.open('/tools/other');
+    await app.openLink('/tools/other');
 
     await app.pressButton(/^陋室铭/);
 
@@ -120,7 +120,7 @@ test.describe('on a tablet', () => {
   });
 
   test('a line holds at most 30 characters', async ({ app }) => {
-    await app.open('/tools/other/taohuayuan-ji');
+    await app.openLink('/tools/other/taohuayuan-ji');
 
     const { width } = await app.getText(/^晋太元中/).boundingBox();
 

@@ -8,7 +8,7 @@ test.describe('locked essays', () => {
   test('the twentieth essay is free and the next one opens the paywall', async ({
     app,
   }) => {
-    await app.open('/tools/other/guiqulaixi-ci');
+    await app.openLink('/tools/other/guiqulaixi-ci');
 
     await app.pressButton('马说 Next VIP');
 
@@ -16,7 +16,7 @@ test.describe('locked essays', () => {
   });
 
   test('an essay stays locked as the first search result', async ({ app }) => {
-    await app.open('/tools/other');
+    await app.openLink('/tools/other');
     await app.fillField('Search', '马说');
     await app.pressButton(/^马说/);
 
@@ -26,7 +26,7 @@ test.describe('locked essays', () => {
   });
 
   test('an essay stays locked when a link opens it', async ({ app, page }) => {
-    await app.open('/tools/other/ma-shuo');
+    await app.openLink('/tools/other/ma-shuo');
 
     await expect(app.getButton('Unlock with VIP')).toBeVisible();
     await expect(page.getByText(LOCKED_ESSAY_TEXT)).toHaveCount(0);
@@ -35,7 +35,7 @@ test.describe('locked essays', () => {
   test('a purchase opens the essay that led to the paywall', async ({
     app,
   }) => {
-    await app.open('/tools/other');
+    await app.openLink('/tools/other');
     await app.fillField('Search', '马说');
     await app.pressButton(/^马说/);
 
@@ -45,7 +45,7 @@ test.describe('locked essays', () => {
   });
 
   test('a purchase unlocks an essay that a link opened', async ({ app }) => {
-    await app.open('/tools/other/ma-shuo');
+    await app.openLink('/tools/other/ma-shuo');
     await app.pressButton('Unlock with VIP');
 
     await app.pressButton('Subscribe');
@@ -56,7 +56,7 @@ test.describe('locked essays', () => {
 
 test.describe('Memorise this', () => {
   const memoriseEssay = async (app: AppDriver) => {
-    await app.open('/tools/other/loushi-ming');
+    await app.openLink('/tools/other/loushi-ming');
     await app.pressButton('Memorise this');
     await app.pressButton('Save');
     await expect(app.getButton('Save')).toBeHidden();

@@ -5,7 +5,7 @@ test('a failed read at launch says so, and a retry opens the data', async ({
   app,
   page,
 }) => {
-  await app.open('/tasks');
+  await app.openLink('/tasks');
   await app.loadBackup({ tasks: [RENT_TASK] });
   await page.addInitScript(() => {
     const { getAllKeys } = IDBObjectStore.prototype;

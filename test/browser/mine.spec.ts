@@ -7,14 +7,14 @@ test('display settings apply at once and survive a restart', async ({
     await expect(app.getText('版本')).toHaveCSS('font-size', '18px');
     await expect(app.getText('版本')).toHaveCSS('color', 'rgb(249, 250, 251)');
   };
-  await app.open('mine');
+  await app.openLink('mine');
 
   await app.chooseOption('Dark');
   await app.chooseOption('L');
   await app.chooseOption('中文');
 
   await expectSettingsApplied();
-  await app.restart();
+  await app.restartApp();
   await expectSettingsApplied();
 });
 
@@ -22,7 +22,7 @@ test('quiet hours are saved only when start and end differ', async ({
   app,
 }) => {
   const readHours = async () => (await app.readBackup()).settings.quietHours;
-  await app.open('mine');
+  await app.openLink('mine');
 
   await app.pickValue('From', '07:00');
   await expect(app.getText(/different start and end/)).toBeVisible();
@@ -33,7 +33,7 @@ test('quiet hours are saved only when start and end differ', async ({
 });
 
 test('the diagnostics log shows an error and shares it', async ({ app }) => {
-  await app.open('mine');
+  await app.openLink('mine');
   await app.preview.setOptions({ store: 'error' });
 
   await app.pressButton('Diagnostics log');
@@ -48,7 +48,7 @@ test('a tablet shows the licences beside the settings', async ({
   page,
 }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
-  await app.open('mine');
+  await app.openLink('mine');
 
   await app.pressButton('Licences and credits');
 
@@ -57,14 +57,14 @@ test('a tablet shows the licences beside the settings', async ({
 });
 
 test('a link to an unknown page shows the settings', async ({ app }) => {
-  await app.open('mine/unknown');
+  await app.openLink('mine/unknown');
 
   await expect(app.getText('Free plan')).toBeVisible();
 });
 
 test.describe('the reminder check-up', () => {
   test('follows an Android setting and opens its page', async ({ app }) => {
-    await app.open('mine', { os: 'android' });
+    await app.openLink('mine', { os: 'android' });
     await app.preview.setDeliverySettings({ exactAlarmsAllowed: false });
     await expect(app.getText('2 settings need attention')).toBeVisible();
 
@@ -76,7 +76,7 @@ test.describe('the reminder check-up', () => {
   });
 
   test("shows the autostart steps of the phone's maker", async ({ app }) => {
-    await app.open('mine/checkup', { os: 'android' });
+    await app.openLink('mine/checkup', { os: 'android' });
 
     await app.preview.setDeliverySettings({ manufacturer: 'huawei' });
 
@@ -84,7 +84,7 @@ test.describe('the reminder check-up', () => {
   });
 
   test('asks for a permission that was never requested', async ({ app }) => {
-    await app.open('mine/checkup', { notifications: 'undetermined' });
+    await app.openLink('mine/checkup', { notifications: 'undetermined' });
 
     await app.pressButton('Allow: Notification permission');
 
@@ -92,7 +92,7 @@ test.describe('the reminder check-up', () => {
   });
 
   test('sends a test reminder', async ({ app }) => {
-    await app.open('mine/checkup');
+    await app.openLink('mine/checkup');
 
     await app.pressButton('Send a test reminder');
     await app.preview.advance(5000);
@@ -103,7 +103,7 @@ test.describe('the reminder check-up', () => {
   });
 
   test('says until when reminders are scheduled', async ({ app }) => {
-    await app.open('mine/checkup');
+    await app.openLink('mine/checkup');
 
     await app.loadBackup({
       tasks: [

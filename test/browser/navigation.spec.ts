@@ -22,7 +22,7 @@ const expectAbove = (upper: Locator, lower: Locator) =>
   }).toPass();
 
 test.beforeEach(async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.loadBackup({
     tasks: [RENT_TASK],
     memoryItems: [
@@ -87,7 +87,7 @@ test.describe('a tapped notification', () => {
   });
 
   test('keeps a draft that waits under the paywall', async ({ app }) => {
-    await app.open('/tools/special');
+    await app.openLink('/tools/special');
     await app.pressButton('Add plan');
     await app.fillField('Name', 'Piano');
     await app.pressButton('Save');
@@ -109,7 +109,7 @@ test.describe('a tapped notification', () => {
 });
 
 test('pressing the selected tab closes a linked detail', async ({ app }) => {
-  await app.open('/tasks?id=rent');
+  await app.openLink('/tasks?id=rent');
   await app.openTab('Tasks');
 
   await expect(app.getButton('Add task')).toBeVisible();
@@ -133,7 +133,7 @@ test('Undo works from another tab', async ({ app }) => {
 });
 
 test('a toast clears the strip of a running plan', async ({ app }) => {
-  await app.open('/tools/special');
+  await app.openLink('/tools/special');
   await app.pressButton('Start Focus');
   await app.openTab('Tasks');
   await app.pressButton('Complete Rent');
@@ -168,7 +168,7 @@ test('a search survives a rotation while an essay is open', async ({
   viewport,
 }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
-  await app.open('/tools/other');
+  await app.openLink('/tools/other');
   await app.fillField('Search', '陋室');
   await app.pressButton(/^陋室铭/);
   await page.setViewportSize(viewport);

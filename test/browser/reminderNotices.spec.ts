@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { MEDICINE_TASK, RENT_TASK } from './support/taskRecords';
 
 const saveFirstTask = async (app, notifications) => {
-  await app.open('/tasks/new?text=tea in 20 minutes', { notifications });
+  await app.openLink('/tasks/new?text=tea in 20 minutes', { notifications });
   await expect(app.getText('Reminders are off')).toBeHidden();
   await app.pressButton('Save');
   await expect(app.getText('Allow notifications')).toBeVisible();
@@ -34,7 +34,7 @@ test('the next opening names a reminder whose alarm was dropped', async ({
   app,
   page,
 }) => {
-  await app.open('/tools', { os: 'android' });
+  await app.openLink('/tools', { os: 'android' });
   await app.loadBackup({ tasks: [RENT_TASK] });
   await app.preview.setActive(false);
   await app.preview.dropAlarms();
@@ -48,7 +48,7 @@ test('the next opening names a reminder whose alarm was dropped', async ({
 test('Tasks says when the scheduled reminders end within 48 hours', async ({
   app,
 }) => {
-  await app.open('/tasks');
+  await app.openLink('/tasks');
   await app.loadBackup({
     tasks: [{ ...MEDICINE_TASK, intervalValue: 5, intervalUnit: 'min' }],
   });
@@ -59,7 +59,7 @@ test('Tasks says when the scheduled reminders end within 48 hours', async ({
 });
 
 test('Tasks warns when exact alarms are off', async ({ app }) => {
-  await app.open('/tasks', { os: 'android' });
+  await app.openLink('/tasks', { os: 'android' });
   await app.loadBackup({ tasks: [RENT_TASK] });
   await app.preview.setDeliverySettings({ exactAlarmsAllowed: false });
 

@@ -16,7 +16,7 @@ const createActiveItems = (count: number) =>
   );
 
 const openWithItems = async (app, memoryItems, link = 'review') => {
-  await app.open(link);
+  await app.openLink(link);
   await app.loadBackup({ memoryItems });
 };
 
@@ -34,7 +34,7 @@ test('acceptance check 2: a new item is upcoming and notified 30 minutes later',
   app,
   page,
 }) => {
-  await app.open('review');
+  await app.openLink('review');
   await expect(app.getText('Add something to memorise')).toBeVisible();
   await addItem(app, 'Vocab list 3');
   await expect(page.getByRole('heading', { name: 'Upcoming' })).toBeVisible();
@@ -80,12 +80,12 @@ test('a double tap on Reviewed acts once and can be undone', async ({
 test('an item is still there, and overdue, after a restart', async ({
   app,
 }) => {
-  await app.open('review');
+  await app.openLink('review');
   await addItem(app, 'Vocab list 3');
   await expect(getRow(app)).toBeVisible();
   await app.preview.advance(75 * MINUTE_MS);
 
-  await app.restart();
+  await app.restartApp();
 
   await expect(getRow(app)).toContainText('Overdue by 45 min');
 });
@@ -148,7 +148,7 @@ test('the editor warns that a new start time returns to review 1', async ({
 });
 
 test('an item is tied to one of 500 countdowns by search', async ({ app }) => {
-  await app.open('review');
+  await app.openLink('review');
   await app.loadBackup({
     countdowns: Array.from({ length: 500 }, (_, index) => ({
       id: `exam-${index}`,

@@ -43,7 +43,7 @@ const TEXTS_BY_LOCALE = {
 };
 
 const openWithDueItems = async (app, link: string) => {
-  await app.open(link);
+  await app.openLink(link);
   await app.loadBackup({ memoryItems: DUE_ITEMS });
 };
 
@@ -86,7 +86,7 @@ for (const [locale, texts] of Object.entries(TEXTS_BY_LOCALE)) {
     test('an extra review is due once, also after export and import', async ({
       app,
     }) => {
-      await app.open('review', { now: '2027-01-16T20:00:00+08:00' });
+      await app.openLink('review', { now: '2027-01-16T20:00:00+08:00' });
       await app.loadBackup({
         countdowns: [{ id: 'exam', title: 'Exam', targetDate: '2027-01-17' }],
         memoryItems: [{ ...DUE_ITEMS[0], stage: 8, countdownId: 'exam' }],

@@ -16,7 +16,7 @@ const startFocusPlan = async (
   planFields = {},
   options = {},
 ) => {
-  await app.open('/tools/special', options);
+  await app.openLink('/tools/special', options);
   await app.loadBackup({
     specialPlans: [{ ...FOCUS_PLAN, ...planFields }, PIANO_PLAN],
   });
@@ -46,7 +46,7 @@ for (const [seconds, expectedDial] of [
 test('a plan made from a preset shows its length and finishing time', async ({
   app,
 }) => {
-  await app.open('/tools/special');
+  await app.openLink('/tools/special');
   await app.pressButton('Add plan');
   await app.fillField('Name', 'Thesis');
   await app.chooseOption('50/10');
@@ -58,7 +58,7 @@ test('a plan made from a preset shows its length and finishing time', async ({
 });
 
 test('an edit out of range is refused beside its field', async ({ app }) => {
-  await app.open('/tools/special');
+  await app.openLink('/tools/special');
   await app.loadBackup({ specialPlans: [FOCUS_PLAN] });
   await app.getText('Focus').click();
   await app.pressButton('Edit');
@@ -70,7 +70,7 @@ test('an edit out of range is refused beside its field', async ({ app }) => {
 });
 
 test('deleting a plan can be undone', async ({ app }) => {
-  await app.open('/tools/special');
+  await app.openLink('/tools/special');
   await app.loadBackup({ specialPlans: [FOCUS_PLAN] });
   await app.getText('Focus').click();
   await app.pressButton('Delete');
@@ -87,7 +87,7 @@ test('a paused run waits through a restart and resumes where it was', async ({
   await app.preview.advance(10 * MINUTE_MS);
   await app.pressButton('Pause');
   await app.preview.advance(60 * MINUTE_MS);
-  await app.restart();
+  await app.restartApp();
   await app.pressButton('Resume');
   await app.preview.advance(SECOND_MS);
 
@@ -142,7 +142,7 @@ test('the strip on another tab counts down and leads back to the run', async ({
 test('the strip offers a summary until it has been seen', async ({ app }) => {
   await startFocusPlan(app);
   await expectDial(app, 'Work 25:00 1/2');
-  await app.open('/tasks', { now: '2027-01-07T10:30:00+08:00' });
+  await app.openLink('/tasks', { now: '2027-01-07T10:30:00+08:00' });
   await app.pressButton(/See summary/);
   await expect(app.getText('50 min')).toBeVisible();
   await app.pressButton('Done');
@@ -156,7 +156,7 @@ test('a hidden summary stays hidden after a restart', async ({ app }) => {
   await app.openTab('Tasks');
   await app.preview.advance(60 * MINUTE_MS);
   await app.pressButton('Hide summary');
-  await app.restart();
+  await app.restartApp();
 
   await expect(app.getButton('Add task')).toBeVisible();
   await expect(app.getButton(/See summary/)).toBeHidden();

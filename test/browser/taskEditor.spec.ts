@@ -6,7 +6,7 @@ const listTimes = reminders =>
   reminders.map(({ fireAt }) => formatLocalTime(fireAt));
 
 const startNewTask = async (app, title: string) => {
-  await app.open('/tasks');
+  await app.openLink('/tasks');
   await app.pressButton('Add task');
   await app.fillField('Title', title);
 };
@@ -51,7 +51,7 @@ test('a one-off made with a time chip survives a restart', async ({ app }) => {
   await app.pressButton('Save');
   await expect(app.getButton(/^Parcel/)).toBeVisible();
 
-  await app.restart();
+  await app.restartApp();
 
   await expect(app.getButton(/^Parcel.*Today 08:30/)).toBeVisible();
   expect(await app.listPendingTimes()).toEqual(['2027-01-07 08:30']);
@@ -110,7 +110,7 @@ test('scrolling to a field leaves the sheet in place', async ({ app }) => {
 test('a sentence that holds only a time keeps it and asks for a title', async ({
   app,
 }) => {
-  await app.open('/tasks/new?text=tomorrow at 3pm');
+  await app.openLink('/tasks/new?text=tomorrow at 3pm');
   await app.pressButton('Save');
 
   await expect(app.getText('This is required')).toBeVisible();
@@ -124,7 +124,7 @@ test.describe('in Chinese', () => {
   test('a link fills the editor from a sentence and waits for Save', async ({
     app,
   }) => {
-    await app.open('/tasks/new?text=明天下午3点开会');
+    await app.openLink('/tasks/new?text=明天下午3点开会');
     await expect(app.getField('标题')).toHaveValue('开会');
     expect(await app.preview.pending()).toEqual([]);
 
@@ -134,7 +134,7 @@ test.describe('in Chinese', () => {
   });
 
   test('a sentence without a time leaves the time unset', async ({ app }) => {
-    await app.open('/tasks/new?text=买3斤苹果');
+    await app.openLink('/tasks/new?text=买3斤苹果');
     await app.pressButton('保存');
 
     await expect(app.getField('标题')).toHaveValue('买3斤苹果');

@@ -11,7 +11,7 @@ const loadManyTasks = async app => {
 };
 
 test.beforeEach(async ({ app }) => {
-  await app.open('/tasks');
+  await app.openLink('/tasks');
   await app.loadBackup({ tasks: [RENT_TASK, MEDICINE_TASK] });
 });
 

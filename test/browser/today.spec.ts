@@ -12,7 +12,7 @@ const createDueTask = (index: number) => ({
 });
 
 test("shows the day's calendar and the next holiday", async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   for (const text of [
     'Jan 7, 2027',
     'Thursday',
@@ -28,14 +28,14 @@ test("shows the day's calendar and the next holiday", async ({ app }) => {
 });
 
 test('warns of a near make-up workday', async ({ app }) => {
-  await app.open('/today', { now: '2027-01-30T08:00:00+08:00' });
+  await app.openLink('/today', { now: '2027-01-30T08:00:00+08:00' });
   await expect(
     app.getText('Tomorrow is a make-up workday for Spring Festival'),
   ).toBeVisible();
 });
 
 test('never calls a day of an unpublished year normal', async ({ app }) => {
-  await app.open('/today', { now: '2090-10-02T08:00:00+08:00' });
+  await app.openLink('/today', { now: '2090-10-02T08:00:00+08:00' });
   await expect(
     app.getText('Schedule for this year not yet published'),
   ).toBeVisible();
@@ -43,7 +43,7 @@ test('never calls a day of an unpublished year normal', async ({ app }) => {
 });
 
 test('lists the most urgent tasks and links to the rest', async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.loadBackup({ tasks: [3, 1, 2].map(createDueTask) });
   await expect(app.getText(/^Errand/)).toHaveText(['Errand 1', 'Errand 2']);
   await app.pressButton('All 3 tasks');
@@ -51,7 +51,7 @@ test('lists the most urgent tasks and links to the rest', async ({ app }) => {
 });
 
 test('the location chip gives way to sunrise and sunset', async ({ app }) => {
-  await app.open('/today');
+  await app.openLink('/today');
   await app.pressButton(LOCATION_CHIP);
   await expect(app.getText('Sunrise 07:36')).toBeVisible();
   await expect(app.getText('Sunset 17:05')).toBeVisible();
@@ -61,7 +61,7 @@ test('the location chip gives way to sunrise and sunset', async ({ app }) => {
 test('the location chip opens Settings after a permanent refusal', async ({
   app,
 }) => {
-  await app.open('/today', { location: 'blocked' });
+  await app.openLink('/today', { location: 'blocked' });
   await app.pressButton(LOCATION_CHIP);
   await expect(app.getText('Location is off for Cungui')).toBeVisible();
   await app.pressButton(LOCATION_CHIP);
@@ -72,7 +72,7 @@ test('acceptance check 9: hides the sun row offline without a cache', async ({
   app,
   page,
 }) => {
-  await app.open('/today', { location: 'granted', network: 'offline' });
+  await app.openLink('/today', { location: 'granted', network: 'offline' });
   await expect(app.getText('No countdowns yet')).toBeVisible();
   await app.preview.advance(10_000);
   await expect(app.getText(/sunrise/i)).toHaveCount(0);
@@ -83,7 +83,7 @@ test.describe('in Chinese', () => {
   test.use({ locale: 'zh-CN' });
 
   test('shows a toll-free festival day', async ({ app }) => {
-    await app.open('/today', { now: '2027-02-06T08:00:00+08:00' });
+    await app.openLink('/today', { now: '2027-02-06T08:00:00+08:00' });
     for (const text of [
       '正月初一',
       '丁未羊年',

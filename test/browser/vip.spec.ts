@@ -13,14 +13,14 @@ const countTasks = async (app: AppDriver) =>
   (await app.readBackup()).tasks.length;
 
 const saveEleventhTask = async (app: AppDriver) => {
-  await app.open('tasks/new?text=Dentist tomorrow at 3pm');
+  await app.openLink('tasks/new?text=Dentist tomorrow at 3pm');
   await app.loadBackup({ tasks: TEN_TASKS });
   await app.pressButton('Save');
   await expect(app.getText('¥6.00')).toBeVisible();
 };
 
 const openPaywall = async (app: AppDriver, options = {}) => {
-  await app.open('mine', options);
+  await app.openLink('mine', options);
   await app.pressButton('Subscribe');
   await expect(app.getText('Cungui VIP')).toBeVisible();
 };
@@ -116,7 +116,7 @@ test('acceptance check 11: Restore after a reinstall shows VIP with its expiry',
 }) => {
   await buyVip(app);
   await app.preview.uninstall();
-  await app.restart();
+  await app.restartApp();
   await expect(app.getText('Free plan')).toBeVisible();
 
   await app.pressButton('Restore');
@@ -126,7 +126,7 @@ test('acceptance check 11: Restore after a reinstall shows VIP with its expiry',
 });
 
 test('Restore with no purchase says so', async ({ app }) => {
-  await app.open('mine');
+  await app.openLink('mine');
 
   await app.pressButton('Restore');
 

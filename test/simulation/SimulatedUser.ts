@@ -44,7 +44,7 @@ export class SimulatedUser {
   /** Opens the app, uses it for at least two minutes and leaves. Returns the warnings it showed. */
   async visitApp() {
     const { app, random } = this;
-    await app.open();
+    await app.openApp();
     if (this.visitCount === 0) {
       await this.addRecords();
     }
@@ -58,7 +58,7 @@ export class SimulatedUser {
       this.oracle.startPlan(PLAN, this.getNow());
       await this.saveChange(startPlan(PLAN));
     }
-    await app.advance(2 * MINUTE_MS);
+    await app.advanceBy(2 * MINUTE_MS);
     const { missed } = selectDeliveryLog(app.getState());
     const showedSchedulingBanner = selectHasSchedulingFailed(app.getState());
     await app.dispatch(dismissMissedReminders());
@@ -103,7 +103,7 @@ export class SimulatedUser {
           isRemembered ? 'reviewed' : 'forgot',
         ),
       );
-      await this.app.advance(
+      await this.app.advanceBy(
         this.random.drawInteger(10 * SECOND_MS, 20 * SECOND_MS),
       );
     }

@@ -42,7 +42,7 @@ export class Simulation {
     this.user = new SimulatedUser(this.app, scenario, this.random);
   }
 
-  async run(): Promise<Trace> {
+  async recordTrace(): Promise<Trace> {
     const { scheduler, store } = this.app.phone;
     const failsAtRandom = () =>
       this.scenario.fault === 'failingCalls' &&
@@ -131,9 +131,9 @@ export class Simulation {
   private async waitInBackground(until: number) {
     while (this.getNow() < until) {
       const durationMs = this.random.drawInteger(MINUTE_MS, 6 * HOUR_MS);
-      await this.app.advance(Math.min(durationMs, until - this.getNow()));
+      await this.app.advanceBy(Math.min(durationMs, until - this.getNow()));
       if (this.random.drawBoolean()) {
-        this.app.kill();
+        this.app.killProcess();
       }
     }
   }
@@ -172,7 +172,7 @@ export class Simulation {
   }
 
   private dropAlarms(): FaultPeriod {
-    this.app.kill();
+    this.app.killProcess();
     this.app.phone.scheduler.dropAlarms();
     return this.startFaultPeriod('noAlarms');
   }
@@ -180,11 +180,11 @@ export class Simulation {
   /** Half of the Android reboots withhold the boot broadcast that re-arms the alarms. */
   private async rebootPhone() {
     const period = this.dropAlarms();
-    await this.app.advance(this.random.drawInteger(MINUTE_MS, 8 * HOUR_MS));
+    await this.app.advanceBy(this.random.drawInteger(MINUTE_MS, 8 * HOUR_MS));
     if (this.scenario.os === 'ios' || this.random.drawBoolean()) {
       period.until = this.getNow();
       this.app.phone.scheduler.restoreAlarms();
-      await this.app.advance(0);
+      await this.app.advanceBy(0);
     }
   }
 

@@ -3,4 +3,4 @@ import type { Scenario } from './scenario';
 import { Simulation } from './Simulation';
 
 export const runScenario = async (scenario: Scenario) =>
-  judgeTrace(await new Simulation(scenario).run(), scenario.os);
+  judgeTrace(await new Simulation(scenario).recordTrace(), scenario.os);

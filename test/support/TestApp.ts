@@ -25,7 +25,7 @@ export class TestApp {
   readonly phone: SimulatedPhone;
   /** Null while the app is not running. */
   store: AppStore | null = null;
-  private killProcess = () => {};
+  private disconnectServices = () => {};
 
   constructor(options: Partial<PhoneOptions> = {}) {
     this.phone = new SimulatedPhone({
@@ -47,7 +47,7 @@ export class TestApp {
   }
 
   /** Brings the app to the foreground, starting it if needed. */
-  async open() {
+  async openApp() {
     await this.phone.setActive(true);
     this.startProcess();
     await this.waitUntilIdle();
@@ -59,15 +59,15 @@ export class TestApp {
   }
 
   /** Ends the process at once. Its unfinished service calls never complete. */
-  kill() {
-    this.killProcess();
+  killProcess() {
+    this.disconnectServices();
     this.store = null;
     this.phone.isActive = false;
   }
 
-  async restart() {
-    this.kill();
-    await this.open();
+  async restartApp() {
+    this.killProcess();
+    await this.openApp();
   }
 
   /** Dispatches a thunk and waits for the refill that follows. */
@@ -81,13 +81,15 @@ export class TestApp {
     return this.dispatch(replaceUserData({ ...EMPTY_USER_DATA, ...data }));
   }
 
-  async advance(durationMs: number) {
-    await this.phone.advance(durationMs);
+  async advanceBy(durationMs: number) {
+    await this.phone.advanceBy(durationMs);
     await this.waitUntilIdle();
   }
 
   advanceTo(localTime: string) {
-    return this.advance(parseLocalTime(localTime) - this.phone.clock.getNow());
+    return this.advanceBy(
+      parseLocalTime(localTime) - this.phone.clock.getNow(),
+    );
   }
 
   /** Each pending reminder as `YYYY-MM-DD HH:mm title`, in Shanghai time. */
@@ -106,8 +108,8 @@ export class TestApp {
 
   private startProcess() {
     if (!this.store) {
-      const { services, kill } = createAppProcess(this.phone.services);
-      this.killProcess = kill;
+      const { services, killProcess } = createAppProcess(this.phone.services);
+      this.disconnectServices = killProcess;
       this.store = getAppStore(services);
     }
   }
@@ -118,7 +120,7 @@ export const launchTestApp = async (
   options?: Partial<PhoneOptions>,
 ) => {
   const app = new TestApp(options);
-  await app.open();
+  await app.openApp();
   if (data) {
     await app.loadData(data);
   }

@@ -1,6 +1,6 @@
 import type { Services } from '../../src/services/Services';
 
-/** Gives one app process its own `Services`, so that `kill` can cut it off from the phone. */
+/** Gives one app process its own `Services`, so that `killProcess` can cut it off from the phone. */
 export const createAppProcess = (phoneServices: Services) => {
   const cleanups = new Set<() => void>();
   let isAlive = true;
@@ -30,10 +30,10 @@ export const createAppProcess = (phoneServices: Services) => {
     storage: connectService(phoneServices.storage),
   };
 
-  const kill = () => {
+  const killProcess = () => {
     isAlive = false;
     cleanups.forEach(cleanUp => cleanUp());
   };
 
-  return { services, kill };
+  return { services, killProcess };
 };

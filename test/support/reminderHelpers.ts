@@ -51,7 +51,7 @@ export const listMissed = (app: TestApp) =>
 /** Leaves the app and lets the system end its process. */
 export const closeApp = async (app: TestApp) => {
   await app.sendToBackground();
-  app.kill();
+  app.killProcess();
 };
 
 /** Presses a button on the delivered notification at `index`; the latest by default. */

@@ -25,7 +25,7 @@ export class AppDriver {
   }
 
   /** Opens a link. The clock stands at 08:00 on 2027-01-07 unless `options.now` is given. */
-  async open(link: string, options: Partial<PreviewOptions> = {}) {
+  async openLink(link: string, options: Partial<PreviewOptions> = {}) {
     const url = new URL(link, this.baseUrl);
     const query = { now: DEFAULT_NOW, panel: 'off', ...options };
     for (const [name, value] of Object.entries(query)) {
@@ -36,7 +36,7 @@ export class AppDriver {
   }
 
   /** Kills the app and opens it again. The clock and the options carry over. */
-  async restart() {
+  async restartApp() {
     await this.preview.pending();
     await this.page.reload();
     await this.waitUntilLoaded();

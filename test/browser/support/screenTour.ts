@@ -69,7 +69,7 @@ export const openScreen = async (
   screen: Screen,
   t: Translate,
 ) => {
-  await app.open(screen.link, { os: 'android' });
+  await app.openLink(screen.link, { os: 'android' });
   await screen.navigate?.(app, t);
   await app.preview.pending();
   await app.page.waitForLoadState('networkidle');

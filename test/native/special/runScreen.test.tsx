@@ -55,14 +55,14 @@ const renderRoute = async (app: TestApp, routeName: string) => {
 const listTextsRenderedIn = async (app: TestApp, seconds: number) => {
   jest.mocked(AppText).mockClear();
   for (let index = 0; index < seconds; index += 1) {
-    await act(() => app.advance(SECOND_MS));
+    await act(() => app.advanceBy(SECOND_MS));
   }
   return jest.mocked(AppText).mock.calls.map(([props]) => props.children);
 };
 
 test('a tick re-renders only the dial, on a minute boundary too', async () => {
   const app = await launchWithRun();
-  await app.advance(58 * SECOND_MS);
+  await app.advanceBy(58 * SECOND_MS);
   await renderRoute(app, 'Run');
   const texts = await listTextsRenderedIn(app, 2);
   expect(texts).toEqual(['Work', '24:01', '1/2', 'Work', '24:00', '1/2']);
@@ -71,7 +71,7 @@ test('a tick re-renders only the dial, on a minute boundary too', async () => {
 test('a minute of ticks writes nothing to storage', async () => {
   const app = await launchWithRun();
   // The first minute boundary stores which reminders the start scheduled.
-  await app.advance(MINUTE_MS);
+  await app.advanceBy(MINUTE_MS);
   await renderRoute(app, 'Run');
   const writeCount = app.storage.writtenKeys.length;
   expect(await listTextsRenderedIn(app, 61)).toContain('22:59');
@@ -108,10 +108,10 @@ test.each(['ios', 'android'])(
   'the last notification of a killed %s app opens the summary',
   async os => {
     const app = await launchWithRun({}, { os });
-    app.kill();
-    await app.advance(HOUR_MS);
+    app.killProcess();
+    await app.advanceBy(HOUR_MS);
     // Android starts the app for each delivery.
-    app.kill();
+    app.killProcess();
     await app.phone.tapNotification(app.phone.scheduler.fired.at(-1));
     expect(app.getState().app.pendingLink).toBe('tools/special/run');
     await renderRoute(app, 'Run');
@@ -121,8 +121,8 @@ test.each(['ios', 'android'])(
 
 test('the strip offers the summary of a run that finished in an earlier process', async () => {
   const app = await launchWithRun();
-  await app.advance(HOUR_MS);
-  await app.restart();
+  await app.advanceBy(HOUR_MS);
+  await app.restartApp();
   await renderRoute(app, 'Strip');
   expect(screen.getByText('See summary')).toBeOnTheScreen();
 });
@@ -130,9 +130,9 @@ test('the strip offers the summary of a run that finished in an earlier process'
 describe('after a summary was seen and the app restarted', () => {
   const launchAfterSummary = async () => {
     const app = await launchWithRun();
-    await app.advance(HOUR_MS);
+    await app.advanceBy(HOUR_MS);
     await app.dispatch(markSummarySeen());
-    await app.restart();
+    await app.restartApp();
     return app;
   };
 
@@ -149,8 +149,8 @@ describe('after a summary was seen and the app restarted', () => {
 
 test('a history that cannot be read says so and loads on a retry', async () => {
   const app = await launchWithRun();
-  await app.advance(HOUR_MS);
-  await app.restart();
+  await app.advanceBy(HOUR_MS);
+  await app.restartApp();
   app.storage.failReads();
   await renderRoute(app, 'History');
   expect(screen.getByText('Could not read the history')).toBeOnTheScreen();

@@ -63,13 +63,13 @@ describe('export', () => {
   });
 
   test('includes runs that this process has not loaded', async () => {
-    await app.restart();
+    await app.restartApp();
 
     expect(JSON.parse(await exportText(app)).specialSessions).toHaveLength(2);
   });
 
   test('shares nothing when the run history cannot be read', async () => {
-    await app.restart();
+    await app.restartApp();
     app.storage.failReads();
 
     expect(await app.dispatch(exportBackup())).toBe('failed');
@@ -105,7 +105,7 @@ describe('wipe', () => {
       name.endsWith(':rent'),
     );
     app.storage.values.set(key, '{"title":"交房租"');
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().app.damagedCount).toBe(1);
 
     await app.dispatch(wipeAllData());
@@ -116,8 +116,8 @@ describe('wipe', () => {
   test('removes the titles of missed reminders', async () => {
     await app.sendToBackground();
     app.phone.scheduler.dropAlarms();
-    await app.advance(DAY_MS);
-    await app.restart();
+    await app.advanceBy(DAY_MS);
+    await app.restartApp();
     expect(app.getState().device.deliveryLog.missed).not.toEqual([]);
 
     await app.dispatch(wipeAllData());
@@ -153,7 +153,7 @@ describe('wipe', () => {
     app.phone.isOnline = false;
 
     await app.dispatch(wipeAllData());
-    await app.restart();
+    await app.restartApp();
 
     expect(selectIsVip(app.getState())).toBe(true);
   });

@@ -59,10 +59,10 @@ const identifyData = async (app: TestApp) =>
 const killDuringImport = async (writeIndex: number) => {
   const { app, backup } = await prepareImport();
   await new Promise(resolve => {
-    interceptWrite(app, writeIndex, () => resolve(app.kill()));
+    interceptWrite(app, writeIndex, () => resolve(app.killProcess()));
     app.store.dispatch(replaceUserData(backup));
   });
-  await app.open();
+  await app.openApp();
   return app;
 };
 
@@ -83,7 +83,7 @@ test('a failure at any write leaves the data that the result reports', async () 
 
     const { ok } = await app.dispatch(replaceUserData(backup));
     const beforeRestart = await identifyData(app);
-    await app.restart();
+    await app.restartApp();
     outcomes.push(`${ok} ${beforeRestart} ${await identifyData(app)}`);
   }
 
@@ -103,7 +103,7 @@ test('records of an interrupted import do not enter the next one', async () => {
   const app = await killDuringImport(0);
 
   await importContents(app, FORMAT_1_TEXT);
-  await app.restart();
+  await app.restartApp();
 
   expect(await identifyData(app)).toBe('old');
 });

@@ -77,7 +77,7 @@ test('whatever an import accepts is scheduled and opens again after a restart', 
     fc.asyncProperty(acceptedArbitrary, async text => {
       const app = await launchTestApp(parseBackup(text, TIME).value);
 
-      await app.restart();
+      await app.restartApp();
 
       expect(parseBackup(await exportText(app), TIME).error).toBeUndefined();
       expect(app.getState()).toMatchObject({

@@ -66,7 +66,7 @@ describe('random data', () => {
         await importContents(app, text);
         expect(app.phone.scheduler.requests).toEqual(expectedRequests);
 
-        await app.restart();
+        await app.restartApp();
         expect(await readSortedExport(app)).toEqual(expectedRecords);
       }),
       { seed: 2, numRuns: 25, endOnFailure: true },

@@ -10,12 +10,12 @@ const ENGLISH = createLocalizer('en', 0, SHANGHAI);
 
 describe('formatLunarDate', () => {
   it.each([
-    ['正月初一', 'Month 1, day 1', 1, 1, false],
-    ['闰四月初十', 'Leap month 4, day 10', 4, 10, true],
-    ['八月十五', 'Month 8, day 15', 8, 15, false],
-    ['十月二十', 'Month 10, day 20', 10, 20, false],
-    ['冬月廿九', 'Month 11, day 29', 11, 29, false],
-    ['腊月三十', 'Month 12, day 30', 12, 30, false],
+    ['正月初一', 'Month 1, day\u00A01', 1, 1, false],
+    ['闰四月初十', 'Leap month 4, day\u00A010', 4, 10, true],
+    ['八月十五', 'Month 8, day\u00A015', 8, 15, false],
+    ['十月二十', 'Month 10, day\u00A020', 10, 20, false],
+    ['冬月廿九', 'Month 11, day\u00A029', 11, 29, false],
+    ['腊月三十', 'Month 12, day\u00A030', 12, 30, false],
   ])('writes %s and "%s"', (chinese, english, month, day, isLeapMonth) => {
     const date = { year: 2020, month, day, isLeapMonth };
     expect(formatLunarDate(date, CHINESE)).toBe(chinese);

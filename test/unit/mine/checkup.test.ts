@@ -26,7 +26,7 @@ describe('the items', () => {
       manufacturer: 'vivo',
     };
 
-    await app.open();
+    await app.openApp();
 
     expect(selectCheckupItems(app.getState())).toEqual([
       { name: 'permission', hasProblem: false },
@@ -52,7 +52,7 @@ describe('the schedule status', () => {
     const app = await launchTestApp({ tasks: [createOneOffTask()] });
     app.phone.scheduler.permissionStatus = 'denied';
 
-    await app.restart();
+    await app.restartApp();
 
     expect(selectScheduleStatus(app.getState())).toBe('blocked');
   });
@@ -73,7 +73,7 @@ describe('the test reminder', () => {
 
     expect(await app.dispatch(sendTestReminder())).toBe('scheduled');
     await app.sendToBackground();
-    await app.advance(5000);
+    await app.advanceBy(5000);
 
     expect(app.listFired()).toEqual(['2027-01-07 08:00 Test reminder']);
   });
@@ -87,7 +87,7 @@ describe('the test reminder', () => {
       const app = new TestApp();
       app.phone.scheduler.permissionStatus = 'undetermined';
       app.phone.scheduler.promptAnswer = answer;
-      await app.open();
+      await app.openApp();
 
       expect(await app.dispatch(sendTestReminder())).toBe(expected);
     },

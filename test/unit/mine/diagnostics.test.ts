@@ -97,7 +97,7 @@ test('the log keeps its newest 200 entries across a restart', async () => {
   }
   await app.waitUntilIdle();
 
-  await app.restart();
+  await app.restartApp();
 
   expect(listCodes(app)).toEqual(Array(200).fill('exportFailed'));
 });
@@ -107,7 +107,7 @@ test('turning diagnostics off clears the stored log', async () => {
   await app.dispatch(logDiagnostic('storeFailed'));
 
   await app.dispatch(updateSettings({ diagnosticsOn: false }));
-  await app.restart();
+  await app.restartApp();
 
   expect(listCodes(app)).toEqual([]);
 });
@@ -125,7 +125,7 @@ test('a phone with no store logs no error at launch', async () => {
   const app = await launchTestApp();
   app.phone.store.outcome = 'unavailable';
 
-  await app.restart();
+  await app.restartApp();
 
   expect(listCodes(app)).toEqual([]);
 });

@@ -44,7 +44,7 @@ test('two simultaneous changes both survive a restart', async () => {
   app.store.dispatch(updateSettings({ theme: 'dark' }));
   await app.dispatch(updateSettings({ textSize: 'L' }));
 
-  await app.restart();
+  await app.restartApp();
 
   expect(app.getState().settings).toMatchObject({
     theme: 'dark',

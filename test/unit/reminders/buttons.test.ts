@@ -22,7 +22,7 @@ const deliverUntil = async (localTime: string, data, options?) => {
   const app = await launchTestApp(data, options);
   await closeApp(app);
   await app.advanceTo(localTime);
-  app.kill();
+  app.killProcess();
   return app;
 };
 
@@ -43,14 +43,14 @@ describe.each(['ios', 'android'])('with the app killed on %s', os => {
   test('Done completes a one-off', async () => {
     const app = await deliverRent({}, { os });
     await pressButton(app, 'done');
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().tasks[0].state).toBe('done');
   });
 
   test('Done settles one occurrence of a repeat', async () => {
     const app = await deliverWater({ os });
     await pressButton(app, 'done');
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().tasks[0]).toMatchObject({
       state: 'active',
       occurrenceLog: [
@@ -81,7 +81,7 @@ test('the handler finishes its work before the system may end the process', asyn
     app.phone.scheduler.fired[0],
     'snooze',
   );
-  app.kill();
+  app.killProcess();
   expect(await app.listPending()).toEqual(['2027-01-07 15:12 Rent']);
 });
 
@@ -106,7 +106,7 @@ describe('a review is recorded once', () => {
   test('when a button on its old notification is pressed later', async () => {
     const app = await deliverReview();
     await pressButton(app, 'reviewed');
-    await app.advance(DAY_MS);
+    await app.advanceBy(DAY_MS);
     await pressButton(app, 'forgot', 0);
     expect(app.getState().memoryItems[0].stage).toBe(1);
   });
@@ -116,14 +116,14 @@ describe('a button on an old notification', () => {
   test('does not extend a snooze', async () => {
     const app = await deliverRent();
     await pressButton(app, 'snooze');
-    await app.advance(5 * MINUTE_MS);
+    await app.advanceBy(5 * MINUTE_MS);
     await pressButton(app, 'snooze');
     expect(await app.listPending()).toEqual(['2027-01-07 15:12 Rent']);
   });
 
   test('does not complete a one-off that has been moved', async () => {
     const app = await deliverRent();
-    await app.open();
+    await app.openApp();
     const at = parseLocalTime('2027-01-08 15:00');
     await app.dispatch(
       updateRecord('tasks', 'one-off', task => ({ ...task, at })),
@@ -134,24 +134,24 @@ describe('a button on an old notification', () => {
 
   test('does not bring back a deleted task', async () => {
     const app = await deliverRent();
-    await app.open();
+    await app.openApp();
     await app.dispatch(deleteRecord('tasks', 'one-off'));
     await pressButton(app, 'snooze');
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().tasks).toEqual([]);
   });
 });
 
 test('a button and a simultaneous edit in the app both take effect', async () => {
   const app = await deliverWater();
-  await app.open();
+  await app.openApp();
   await Promise.all([
     pressButton(app, 'done'),
     app.dispatch(
       updateRecord('tasks', 'repeat', task => ({ ...task, title: 'Tea' })),
     ),
   ]);
-  await app.restart();
+  await app.restartApp();
   expect(app.getState().tasks).toMatchObject([
     { title: 'Tea', occurrenceLog: [{ outcome: 'done' }] },
   ]);
@@ -163,7 +163,7 @@ test.each(['failReads', 'failWrites'] as const)(
     const app = await deliverRent();
     app.storage[injectFailure]();
     await pressButton(app, 'snooze');
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(app.listFired().at(-1)).toBe(
       '2027-01-07 15:02 Your tap was not saved',
     );
@@ -196,7 +196,7 @@ describe('keep reminding', () => {
 
   test('repeats every 10 minutes, three times', async () => {
     const app = await deliverRent({ keepReminding: true });
-    await app.advance(2 * HOUR_MS);
+    await app.advanceBy(2 * HOUR_MS);
     expect(app.listFired().map(getTime)).toEqual([
       '15:00',
       '15:10',
@@ -234,7 +234,7 @@ test.each([
     tasks: [createOneOffTask()],
     memoryItems: [ITEM],
   });
-  await app.advance(10 * MINUTE_MS);
+  await app.advanceBy(10 * MINUTE_MS);
   const pending = await app.listPending();
   const result = await app.dispatch(thunk);
   expect(await app.listPending()).not.toEqual(pending);

@@ -29,14 +29,14 @@ describe('the next opening', () => {
   test('shows a reminder whose alarm was dead', async () => {
     const app = await launchOnAndroid({ tasks: [RENT] });
     await forceStopUntil(app, '2027-01-08 08:00');
-    await app.open();
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
   });
 
   test('shows a dead alarm that was too close to its time to re-arm', async () => {
     const app = await launchOnAndroid({ tasks: [RENT] });
     await forceStopUntil(app, '2027-01-07 14:59:59');
-    await app.open();
+    await app.openApp();
     await app.advanceTo('2027-01-07 15:01');
     expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
   });
@@ -44,25 +44,25 @@ describe('the next opening', () => {
   test('shows a repeat that ran out of slots, but not the one-off that a digest delivered', async () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask(), RENT] });
     await closeApp(app);
-    await app.advance(DAY_MS);
-    await app.open();
+    await app.advanceBy(DAY_MS);
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 13:05 Stretch']);
   });
 
   test('shows what ran out of slots after a crash in the foreground', async () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
-    await app.advance(MINUTE_MS);
-    app.kill();
-    await app.advance(DAY_MS);
-    await app.open();
+    await app.advanceBy(MINUTE_MS);
+    app.killProcess();
+    await app.advanceBy(DAY_MS);
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 13:05 Stretch']);
   });
 
   test('shows nothing when every reminder arrived', async () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
     await closeApp(app);
-    await app.advance(4 * HOUR_MS);
-    await app.open();
+    await app.advanceBy(4 * HOUR_MS);
+    await app.openApp();
     expect(listMissed(app)).toEqual([]);
   });
 
@@ -70,8 +70,8 @@ describe('the next opening', () => {
     const app = await launchOnAndroid({ tasks: [createFiveMinuteTask()] });
     await closeApp(app);
     app.storage.capacity = 0;
-    await app.advance(6 * HOUR_MS);
-    await app.restart();
+    await app.advanceBy(6 * HOUR_MS);
+    await app.restartApp();
     expect(listMissed(app)).toEqual([]);
   });
 
@@ -85,7 +85,7 @@ describe('the next opening', () => {
     );
     const app = await launchOnAndroid({ tasks: [RENT], memoryItems });
     await forceStopUntil(app, '2027-01-08 07:00');
-    await app.open();
+    await app.openApp();
     expect(listMissed(app)).toHaveLength(100);
     expect(listMissed(app)).toContain('2027-01-07 15:00 Rent');
   });
@@ -96,29 +96,29 @@ describe('a missed reminder', () => {
     const app = await launchOnAndroid({ tasks: [RENT] });
     await forceStopUntil(app, '2027-01-08 08:00');
     app.phone.scheduler.shouldRejectCancel = () => {
-      app.kill();
+      app.killProcess();
       return false;
     };
-    await app.open();
-    await app.open();
+    await app.openApp();
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
   });
 
   test('is not shown again once dismissed', async () => {
     const app = await launchOnAndroid({ tasks: [createFiveMinuteTask()] });
     await forceStopUntil(app, '2027-01-07 08:32');
-    await app.open();
+    await app.openApp();
     await app.dispatch(dismissMissedReminders());
-    await app.restart();
+    await app.restartApp();
     expect(listMissed(app)).toEqual([]);
   });
 
   test('is withdrawn when it arrives after all', async () => {
     const app = await launchOnAndroid({ tasks: [RENT] });
     await forceStopUntil(app, '2027-01-07 15:10');
-    await app.open();
+    await app.openApp();
     app.phone.scheduler.restoreAlarms();
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(listMissed(app)).toEqual([]);
   });
 
@@ -126,7 +126,7 @@ describe('a missed reminder', () => {
     const app = await launchOnAndroid({ tasks: [createRepeatTask()] });
     await forceStopUntil(app, '2027-01-07 10:30');
     app.phone.scheduler.getDeliveryDelayMs = () => 10 * MINUTE_MS;
-    await app.open();
+    await app.openApp();
     await app.advanceTo('2027-01-07 11:05');
     await app.advanceTo('2027-01-07 11:15');
     expect(listMissed(app)).toEqual(['2027-01-07 09:00 Water']);
@@ -136,12 +136,12 @@ describe('a missed reminder', () => {
     const later = createTaskAt('2027-02-01 09:00', 'Later');
     const app = await launchOnAndroid({ tasks: [RENT, later] });
     await forceStopUntil(app, '2027-02-06 08:00');
-    await app.open();
+    await app.openApp();
     await app.dispatch(dismissMissedReminders());
     app.phone.clock.adjustBy(-30 * DAY_MS);
-    await app.restart();
+    await app.restartApp();
     await forceStopUntil(app, '2027-01-08 08:00');
-    await app.open();
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 15:00 Rent']);
   });
 });
@@ -163,7 +163,7 @@ describe('a refill in the background', () => {
 
   test('names a stale reminder that it cancels', async () => {
     const app = await rebootAfterBothWereDue();
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(app.phone.scheduler.fired).toMatchObject(EXPECTED_NOTIFICATIONS);
   });
 
@@ -171,7 +171,7 @@ describe('a refill in the background', () => {
     const app = await rebootAfterBothWereDue();
     app.phone.scheduler.alarmTimes.delete(findRequest(app, 'Rent').id);
     app.phone.scheduler.shouldRejectCancel = () => true;
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(app.phone.scheduler.fired).toMatchObject(EXPECTED_NOTIFICATIONS);
   });
 });

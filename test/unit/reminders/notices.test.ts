@@ -12,7 +12,7 @@ describe('the morning notice', () => {
 
   test('says once a day how many reviews are overdue', async () => {
     const app = await launchTestApp({ memoryItems: OVERDUE_ITEMS });
-    await app.advance(2 * DAY_MS);
+    await app.advanceBy(2 * DAY_MS);
     expect(app.listFired()).toEqual([
       '2027-01-08 08:00 2 reviews are overdue',
       '2027-01-09 08:00 2 reviews are overdue',
@@ -40,7 +40,7 @@ describe('the morning notice', () => {
   test('says that it is the last on the seventh day of an untouched iPhone', async () => {
     const app = await launchTestApp({ memoryItems: OVERDUE_ITEMS });
     await closeApp(app);
-    await app.advance(14 * DAY_MS);
+    await app.advanceBy(14 * DAY_MS);
     expect(app.phone.scheduler.fired.at(-1)).toMatchObject({
       fireAt: parseLocalTime('2027-01-14 08:00'),
       body: 'This is the last morning notice until you open Cungui.',
@@ -62,7 +62,7 @@ describe('a countdown', () => {
     const app = await launchTestApp({
       countdowns: [createCountdown({ noticeDays: [0, 1, 7] })],
     });
-    await app.advance(30 * DAY_MS);
+    await app.advanceBy(30 * DAY_MS);
     expect(app.phone.scheduler.fired).toMatchObject([
       { fireAt: parseLocalTime('2027-01-10 09:00'), body: '7 days to go' },
       { fireAt: parseLocalTime('2027-01-16 09:00'), body: 'It is tomorrow' },

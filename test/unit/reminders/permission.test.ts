@@ -21,14 +21,14 @@ const launchUnasked = async (os: 'ios' | 'android') => {
   app.phone.scheduler.permissionStatus =
     os === 'ios' ? 'undetermined' : 'denied';
   app.phone.scheduler.promptAnswer = 'denied';
-  await app.open();
+  await app.openApp();
   return app;
 };
 
 const changeInSystemSettings = async (app: TestApp, changes) => {
   await app.sendToBackground();
   Object.assign(app.phone.scheduler, changes);
-  await app.open();
+  await app.openApp();
 };
 
 describe.each(['ios', 'android'] as const)(
@@ -55,7 +55,7 @@ describe.each(['ios', 'android'] as const)(
 
     test('once refused shows the banner and no second prompt', async () => {
       const app = await launchAndRefuse();
-      await app.restart();
+      await app.restartApp();
       expect(selectAreRemindersOff(app.getState())).toBe(true);
       expect(selectNeedsPermissionPrompt(app.getState())).toBe(false);
     });

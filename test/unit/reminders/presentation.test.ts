@@ -106,7 +106,7 @@ describe('a change of language', () => {
       { tasks: [createRepeatTask()], settings },
       { os: 'android' },
     );
-    app.kill();
+    app.killProcess();
     await app.advanceTo('2027-01-07 09:30');
     expect(findRequest(app, 'Water').body).toBe('11:00 到点了');
   });

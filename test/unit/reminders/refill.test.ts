@@ -34,7 +34,7 @@ describe('an hour after the app was left', () => {
       { os },
     );
     await (isKilled ? closeApp(app) : app.sendToBackground());
-    await app.advance(HOUR_MS);
+    await app.advanceBy(HOUR_MS);
     return app;
   };
 
@@ -55,7 +55,7 @@ describe('an hour after the app was left', () => {
     ['a return to the foreground', false],
   ])('%s refills the window', async (_, isKilled) => {
     const app = await leaveForAnHour('ios', isKilled);
-    await app.open();
+    await app.openApp();
     expect(await getLastPending(app)).toBe(REFILLED_NOTICE);
   });
 
@@ -137,7 +137,7 @@ describe('a launch', () => {
       { os: 'android' },
     );
     app.phone.scheduler.dropAlarms();
-    await app.restart();
+    await app.restartApp();
     await app.advanceTo('2027-01-07 16:00');
     expect(app.listFired()).toEqual(['2027-01-07 15:00 Rent']);
   });
@@ -146,7 +146,7 @@ describe('a launch', () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
     const cancel = jest.spyOn(app.phone.scheduler, 'cancel');
     const cancelAll = jest.spyOn(app.phone.scheduler, 'cancelAll');
-    await app.restart();
+    await app.restartApp();
     expect([...cancel.mock.calls, ...cancelAll.mock.calls]).toEqual([]);
   });
 
@@ -154,7 +154,7 @@ describe('a launch', () => {
     const app = await launchTestApp({ tasks: [createOneOffTask()] });
     await app.advanceTo('2027-01-07 14:59:59');
     const schedule = jest.spyOn(app.phone.scheduler, 'schedule');
-    await app.restart();
+    await app.restartApp();
     expect(schedule).not.toHaveBeenCalled();
   });
 
@@ -166,7 +166,7 @@ describe('a launch', () => {
     await closeApp(app);
     app.phone.scheduler.dropAlarms();
     await app.advanceTo('2027-01-07 09:02');
-    await app.open();
+    await app.openApp();
     expect(app.phone.scheduler.alarmTimes.size).toBe(31);
   });
 });
@@ -189,7 +189,7 @@ test('a change of the exact-alarm permission rewrites every reminder', async () 
 test('a test reminder arrives although the window is full', async () => {
   const app = await launchTestApp({ tasks: [createFiveMinuteTask()] });
   await app.dispatch(sendTransientReminder('test'));
-  await app.advance(MINUTE_MS);
+  await app.advanceBy(MINUTE_MS);
   expect(app.listFired()).toEqual(['2027-01-07 08:00 Test reminder']);
 });
 

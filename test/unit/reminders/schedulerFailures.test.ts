@@ -45,7 +45,7 @@ describe('a reminder that the system refuses', () => {
   test('is scheduled by the next refill that succeeds', async () => {
     const app = await launchWithRefusedCall();
     app.phone.scheduler.shouldRejectRequest = () => false;
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(await app.listPending()).toEqual([
       '2027-01-07 09:00 Call',
       '2027-01-07 15:00 Rent',
@@ -55,9 +55,9 @@ describe('a reminder that the system refuses', () => {
 
   test('is shown as missed after a crash', async () => {
     const app = await launchWithRefusedCall();
-    app.kill();
-    await app.advance(DAY_MS);
-    await app.open();
+    app.killProcess();
+    await app.advanceBy(DAY_MS);
+    await app.openApp();
     expect(listMissed(app)).toEqual(['2027-01-07 09:00 Call']);
   });
 });
@@ -66,11 +66,11 @@ describe('a launch in which every schedule call fails', () => {
   const relaunchDuringOutage = async () => {
     const app = await launchTestApp({ tasks: [createFiveMinuteTask(), RENT] });
     await closeApp(app);
-    await app.advance(3 * HOUR_MS);
+    await app.advanceBy(3 * HOUR_MS);
     app.phone.scheduler.shouldRejectRequest = () => true;
-    await app.open();
+    await app.openApp();
     await closeApp(app);
-    await app.advance(DAY_MS);
+    await app.advanceBy(DAY_MS);
     return app;
   };
 
@@ -86,7 +86,7 @@ describe('a launch in which every schedule call fails', () => {
 
   test('does not report the reminders that kept their alarms', async () => {
     const app = await relaunchDuringOutage();
-    await app.open();
+    await app.openApp();
     expect(listMissed(app)).toEqual([expect.stringContaining('Stretch')]);
   });
 });
@@ -111,7 +111,7 @@ describe('a cancel call that fails', () => {
     app.phone.scheduler.shouldRejectCancel = () => true;
     await app.dispatch(deleteRecord('tasks', 'Call'));
     app.phone.scheduler.shouldRejectCancel = () => false;
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(await app.listPending()).toEqual([]);
   });
 
@@ -133,7 +133,7 @@ test.each([
   jest
     .spyOn(app.phone.scheduler, method)
     .mockRejectedValue(new Error('Injected failure'));
-  await app.restart();
+  await app.restartApp();
   await app.loadData({ tasks: [RENT] });
   expect(await app.listPending()).toEqual(['2027-01-07 15:00 Rent']);
 });

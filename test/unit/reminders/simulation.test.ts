@@ -40,7 +40,7 @@ describe('an untouched iPhone with a 5-minute task', () => {
   beforeAll(async () => {
     trace = await new Simulation(
       createScenario('ios', 'b', 'never', 'none'),
-    ).run();
+    ).recordTrace();
   });
 
   test('gets the rent reminder that the plain policy loses', () => {

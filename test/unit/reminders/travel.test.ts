@@ -20,7 +20,7 @@ const BERLIN = createTimeZone('Europe/Berlin');
 const travelTo = async (app: TestApp, zoneId: string) => {
   await app.sendToBackground();
   app.phone.clock.timeZoneId = zoneId;
-  await app.open();
+  await app.openApp();
 };
 
 describe('after travel from Shanghai to London in winter', () => {
@@ -46,7 +46,7 @@ describe('after travel from Shanghai to London in winter', () => {
     });
     const schedule = jest.spyOn(app.phone.scheduler, 'schedule');
     app.phone.clock.timeZoneId = LONDON.id;
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 });
@@ -75,7 +75,7 @@ describe('a daily 02:30 in Berlin', () => {
       { tasks: [createDailyTask({ startAt, startOffsetMin })] },
       { os: 'android', timeZoneId: BERLIN.id, stoppedAt: startAt - HOUR_MS },
     );
-    await app.advance(2.5 * DAY_MS);
+    await app.advanceBy(2.5 * DAY_MS);
     return app.phone.scheduler.fired.map(({ fireAt }) =>
       formatLocalTime(fireAt, BERLIN),
     );
@@ -101,9 +101,9 @@ describe('a daily 02:30 in Berlin', () => {
 test('a reminder that a wrong clock skipped is scheduled again once the clock is right', async () => {
   const app = await launchTestApp({ tasks: [createOneOffTask()] });
   app.phone.clock.adjustBy(DAY_MS);
-  await app.restart();
+  await app.restartApp();
   app.phone.clock.adjustBy(-DAY_MS);
-  await app.advance(MINUTE_MS);
+  await app.advanceBy(MINUTE_MS);
   expect(await app.listPending()).toEqual(['2027-01-07 15:00 Rent']);
   expect(listMissed(app)).toEqual([]);
 });
@@ -112,6 +112,6 @@ test('a clock that jumps ahead with the app open is noticed within a minute', as
   const app = await launchTestApp({ tasks: [createRepeatTask()] });
   app.phone.scheduler.dropAlarms();
   app.phone.clock.adjustBy(30 * DAY_MS);
-  await app.advance(MINUTE_MS);
+  await app.advanceBy(MINUTE_MS);
   expect(formatLocalTime(listRequests(app)[0].fireAt)).toBe('2027-02-06 09:00');
 });

@@ -53,7 +53,7 @@ describe('the nearest 60 reminders', () => {
   test('keep their ids across a restart', async () => {
     const app = await launchWithFullWindow([createOneOffTask()]);
     const ids = listRequests(app).map(({ id }) => id);
-    await app.restart();
+    await app.restartApp();
     expect(listRequests(app).map(({ id }) => id)).toEqual(ids);
   });
 
@@ -84,7 +84,7 @@ describe('the nearest 60 reminders', () => {
         createItemDueAt('2027-01-07 08:21:00', 'Idioms'),
       ],
     });
-    await app.advance(HOUR_MS);
+    await app.advanceBy(HOUR_MS);
     expect(app.phone.scheduler.fired).toMatchObject([
       { title: '2 reviews are due', body: 'Verbs, Nouns' },
       { title: 'Idioms' },
@@ -122,7 +122,7 @@ describe('the coverage notice', () => {
 
   test('moves forward with each refill', async () => {
     const app = await launchWithFullWindow();
-    await app.advance(HOUR_MS);
+    await app.advanceBy(HOUR_MS);
     expect((await app.listPending()).slice(60)).toEqual([
       `2027-01-07 14:05 ${COVERAGE_NOTICE}`,
     ]);
@@ -147,7 +147,7 @@ describe('digests', () => {
       createTaskAt('2027-01-16 10:00', 'Rent'),
     ]);
     await closeApp(app);
-    await app.advance(14 * DAY_MS);
+    await app.advanceBy(14 * DAY_MS);
     expect(app.listFired().at(-1)).toBe('2027-01-16 10:00 Rent');
   });
 
@@ -238,7 +238,7 @@ describe('digests', () => {
         ),
       ),
     );
-    await app.advance(DAY_MS);
+    await app.advanceBy(DAY_MS);
     expect(await app.listPending()).toHaveLength(64);
     expect(app.phone.scheduler.overCapRequestCount).toBe(0);
   });

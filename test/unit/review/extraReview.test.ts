@@ -73,7 +73,7 @@ describe.each([
   test('stays done after a restart', async () => {
     const app = await launchAt('2027-01-16 20:30', item);
     await answerFirstReview(app, 'reviewed');
-    await app.restart();
+    await app.restartApp();
     expect(listAgenda(app)).toEqual([]);
   });
 

@@ -54,9 +54,9 @@ test('a start in the past is due at once and sends no catch-up alerts', async ()
 
 test('an ignored review stays due at its stage', async () => {
   const app = await launchTestApp({ memoryItems: [ITEM] });
-  app.kill();
+  app.killProcess();
   await app.advanceTo('2027-03-01 08:00');
-  await app.open();
+  await app.openApp();
   expect(selectReviewAgenda(app.getState())).toMatchObject([
     { group: 'due', item: ITEM },
   ]);

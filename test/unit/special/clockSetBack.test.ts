@@ -11,16 +11,16 @@ import { launchWithRun, readDial, readStoredRecords } from './runHelpers';
 
 const launchTenMinutesIn = async () => {
   const app = await launchWithRun();
-  await app.advance(10 * MINUTE_MS);
+  await app.advanceBy(10 * MINUTE_MS);
   return app;
 };
 
 test('a visible countdown continues through a small clock correction', async () => {
   const app = await launchTenMinutesIn();
   await app.dispatch(startSessionTicks(() => {}));
-  await app.advance(40 * SECOND_MS);
+  await app.advanceBy(40 * SECOND_MS);
   app.phone.clock.adjustBy(-20 * SECOND_MS);
-  await app.advance(SECOND_MS);
+  await app.advanceBy(SECOND_MS);
   expect(readDial(app)).toBe('work 1/2 14:19');
 });
 
@@ -29,7 +29,7 @@ test('a set-back that the store and the countdown both notice is corrected once'
   await app.dispatch(startSessionTicks(() => {}));
   app.phone.clock.adjustBy(-HOUR_MS);
   await app.dispatch(syncWithClock());
-  await app.advance(SECOND_MS);
+  await app.advanceBy(SECOND_MS);
   expect(readDial(app)).toBe('work 1/2 14:59');
 });
 
@@ -47,9 +47,9 @@ test('the alerts move with the clock', async () => {
 test('progress survives a set-back while the app is killed', async () => {
   const app = await launchTenMinutesIn();
   await app.sendToBackground();
-  app.kill();
+  app.killProcess();
   app.phone.clock.adjustBy(-HOUR_MS);
-  await app.open();
+  await app.openApp();
   expect(readDial(app)).toBe('work 1/2 15:00');
 });
 
@@ -58,7 +58,7 @@ test('a set-back during a pause changes nothing', async () => {
   await app.dispatch(updateSession(pauseSession));
   app.phone.clock.adjustBy(-HOUR_MS);
   await app.dispatch(updateSession(resumeSession));
-  await app.advance(MINUTE_MS);
+  await app.advanceBy(MINUTE_MS);
   expect(readDial(app)).toBe('work 1/2 14:00');
 });
 

@@ -26,10 +26,10 @@ describe.each(['ios', 'android'])('acceptance check 6 on %s', os => {
     [60, 'work 2/2 00:30'],
   ])('90 s in the background from %i s in shows %s', async (seconds, dial) => {
     const app = await launchWithRun({ workMin: 1, restMin: 1 }, { os });
-    await app.advance(seconds * SECOND_MS);
+    await app.advanceBy(seconds * SECOND_MS);
     await app.sendToBackground();
-    await app.advance(90 * SECOND_MS);
-    await app.open();
+    await app.advanceBy(90 * SECOND_MS);
+    await app.openApp();
     expect(readDial(app)).toBe(dial);
   });
 });
@@ -46,7 +46,7 @@ describe('starting', () => {
   test('a run continues after its plan is deleted', async () => {
     const app = await launchWithRun();
     await app.dispatch(deleteRecord('specialPlans', 'plan'));
-    await app.restart();
+    await app.restartApp();
     expect(readDial(app)).toBe('work 1/2 25:00');
   });
 
@@ -61,7 +61,7 @@ describe('starting', () => {
 describe('alerts', () => {
   test('every phase change and the end are announced with the app killed', async () => {
     const app = await launchWithRun();
-    app.kill();
+    app.killProcess();
     await app.advanceTo('2027-01-07 11:00');
     expect(app.listFired()).toEqual([
       '2027-01-07 09:25 Focus',
@@ -106,7 +106,7 @@ describe('alerts', () => {
 
   test('the live countdown follows the phases of a killed Android app', async () => {
     const app = await launchWithRun({}, { os: 'android' });
-    app.kill();
+    app.killProcess();
     await app.advanceTo('2027-01-07 09:26');
     expect(app.phone.scheduler.liveCountdown.endsAt).toBe(
       parseLocalTime('2027-01-07 09:30'),
@@ -120,16 +120,16 @@ describe('pause, skip and stop', () => {
     await app.advanceTo('2027-01-07 09:27');
     await app.dispatch(updateSession(pauseSession));
     await app.advanceTo('2027-01-08 09:00');
-    await app.restart();
+    await app.restartApp();
     await app.dispatch(updateSession(resumeSession));
     expect(readDial(app)).toBe('rest 1/2 03:00');
   });
 
   test('skipping the first work at 10 min gives 35 min', async () => {
     const app = await launchWithRun();
-    await app.advance(10 * MINUTE_MS);
+    await app.advanceBy(10 * MINUTE_MS);
     await skipCurrentPhase(app);
-    await app.advance(30 * MINUTE_MS);
+    await app.advanceBy(30 * MINUTE_MS);
     expect(await readStoredRecords(app)).toMatchObject([
       { workedSec: 35 * 60 },
     ]);
@@ -169,17 +169,17 @@ describe('pause, skip and stop', () => {
 describe('after the process dies', () => {
   test('opening at 09:40 shows Work 2/2 with 15:00 left', async () => {
     const app = await launchWithRun();
-    app.kill();
+    app.killProcess();
     await app.advanceTo('2027-01-07 09:40');
-    await app.open();
+    await app.openApp();
     expect(readDial(app)).toBe('work 2/2 15:00');
   });
 
   test('opening at 10:30 saves one record of 50 min that ended at 09:55', async () => {
     const app = await launchWithRun();
-    app.kill();
+    app.killProcess();
     await app.advanceTo('2027-01-07 10:30');
-    await app.open();
+    await app.openApp();
     expect(await readStoredRecords(app)).toMatchObject([
       { workedSec: 50 * 60, endedAt: parseLocalTime('2027-01-07 09:55') },
     ]);
@@ -199,7 +199,7 @@ describe('with full storage', () => {
     app.storage.failWrites();
     await app.advanceTo('2027-01-07 10:00');
     app.storage.clearFailures();
-    await app.advance(MINUTE_MS);
+    await app.advanceBy(MINUTE_MS);
     expect(await readStoredRecords(app)).toMatchObject([
       { workedSec: 50 * 60 },
     ]);

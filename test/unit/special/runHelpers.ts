@@ -42,7 +42,7 @@ export const skipCurrentPhase = (app: TestApp) =>
 
 /** Restarts the app, so that the records come from storage. */
 export const readStoredRecords = async (app: TestApp) => {
-  await app.restart();
+  await app.restartApp();
   await app.dispatch(loadFinishedSessions());
   return app.getState().sessions.finished;
 };

@@ -54,17 +54,17 @@ const createStepsArbitrary = (kinds: string[]) =>
 const leaveApp = async (app: TestApp, { seconds, setBackSec, isKilled }) => {
   await app.sendToBackground();
   if (isKilled) {
-    app.kill();
+    app.killProcess();
   }
   app.phone.clock.adjustBy(-setBackSec * SECOND_MS);
-  await app.advance(seconds * SECOND_MS);
-  await app.open();
+  await app.advanceBy(seconds * SECOND_MS);
+  await app.openApp();
 };
 
 /** Each step acts on the app and on the model, and ends with the app open. */
 const STEPS = {
   wait: async (app: TestApp, model: RunModel, { seconds }) => {
-    await app.advance(seconds * SECOND_MS);
+    await app.advanceBy(seconds * SECOND_MS);
     model.countSeconds(seconds);
   },
   pause: async (app: TestApp, model: RunModel) => {
@@ -80,9 +80,9 @@ const STEPS = {
     model.skipPhase();
   },
   crash: async (app: TestApp, model: RunModel, { seconds }) => {
-    app.kill();
-    await app.advance(seconds * SECOND_MS);
-    await app.open();
+    app.killProcess();
+    await app.advanceBy(seconds * SECOND_MS);
+    await app.openApp();
     model.countSeconds(seconds);
   },
   leave: async (app: TestApp, model: RunModel, step) => {
@@ -92,7 +92,7 @@ const STEPS = {
   setClockBackWhileOpen: async (app: TestApp, model: RunModel, step) => {
     const stopTicks = await app.dispatch(startSessionTicks(() => {}));
     app.phone.clock.adjustBy(-step.setBackSec * SECOND_MS);
-    await app.advance(SECOND_MS);
+    await app.advanceBy(SECOND_MS);
     stopTicks();
     model.countSeconds(1);
   },
@@ -104,11 +104,11 @@ const STEPS = {
   // The app cannot measure this set-back, so the model is only an upper bound.
   setClockBackUnobserved: async (app: TestApp, model: RunModel, step) => {
     if (step.isKilled) {
-      app.kill();
+      app.killProcess();
     }
-    await app.advance(step.seconds * SECOND_MS);
+    await app.advanceBy(step.seconds * SECOND_MS);
     app.phone.clock.adjustBy(-step.setBackSec * SECOND_MS);
-    await app.open();
+    await app.openApp();
     model.countSeconds(step.seconds);
   },
 };

@@ -21,7 +21,7 @@ describe('storage of format 1', () => {
   test('opens with every record and setting', async () => {
     const { launchData } = await createDatabase(
       createUpgradedApp().storage,
-    ).open();
+    ).readLaunchData();
     expect(launchData.tasks).toHaveLength(6);
     expect(launchData).toMatchObject({
       countdowns: listStored('countdowns'),
@@ -46,7 +46,7 @@ describe('storage of format 1', () => {
     async name => {
       const { deviceData } = await createDatabase(
         createUpgradedApp().storage,
-      ).open();
+      ).readLaunchData();
       expect(deviceData[name]).toMatchObject(
         FORMAT_1_VALUES[`v1:device:${name}`],
       );
@@ -55,7 +55,7 @@ describe('storage of format 1', () => {
 
   test('has no value that counts as damaged', async () => {
     const app = createUpgradedApp();
-    await app.open();
+    await app.openApp();
     expect(app.getState().app).toMatchObject({
       loadStatus: 'ready',
       damagedCount: 0,
@@ -64,7 +64,7 @@ describe('storage of format 1', () => {
 
   test('schedules its reminders', async () => {
     const app = createUpgradedApp();
-    await app.open();
+    await app.openApp();
     expect((await app.listPending()).slice(0, 2)).toEqual([
       '2027-01-07 13:00 Water',
       '2027-01-07 15:00 Rent',

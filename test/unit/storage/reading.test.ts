@@ -12,10 +12,10 @@ const WATER_KEY = 'v1:1:tasks:repeat';
 
 const relaunchAfter = async (injectFault: (app: TestApp) => unknown) => {
   const app = await launchTestApp({ tasks: [RENT, WATER] });
-  app.kill();
+  app.killProcess();
   injectFault(app);
   app.storage.writtenKeys.length = 0;
-  await app.open();
+  await app.openApp();
   return app;
 };
 
@@ -63,7 +63,7 @@ test('a failed read is repeated on return to the foreground', async () => {
   const app = await relaunchAfter(({ storage }) => storage.failReads());
   await app.sendToBackground();
   app.storage.clearFailures();
-  await app.open();
+  await app.openApp();
   expect(app.getState().tasks).toEqual([RENT, WATER]);
 });
 
@@ -74,7 +74,7 @@ test('a value that only a failed read saw as damaged stays in place', async () =
       .mockResolvedValueOnce({ 'v1:1:tasks:one-off': '' }),
   );
   await app.sendToBackground();
-  await app.restart();
+  await app.restartApp();
   expect(app.getState().tasks).toEqual([RENT, WATER]);
 });
 
@@ -94,14 +94,14 @@ test.each([
 describe('damage', () => {
   test('is reported at every launch until it is acknowledged', async () => {
     const app = await relaunchWithValue(WATER_KEY, '{');
-    await app.restart();
+    await app.restartApp();
     expect(selectUnreportedDamageCount(app.getState())).toBe(1);
   });
 
   test('is not reported once acknowledged', async () => {
     const app = await relaunchWithValue(WATER_KEY, '{');
     await app.dispatch(acknowledgeDamage());
-    await app.restart();
+    await app.restartApp();
     expect(selectUnreportedDamageCount(app.getState())).toBe(0);
   });
 
@@ -125,7 +125,7 @@ describe('damage', () => {
     });
     app.storage.clearFailures();
     await app.dispatch(updateSettings({ theme: 'dark' }));
-    await app.restart();
+    await app.restartApp();
     expect(listQuarantined(app)).toEqual([
       { key: 'v1:1:settings', value: '{' },
     ]);

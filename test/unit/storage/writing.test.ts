@@ -26,7 +26,7 @@ const createLongNotes = (count: number) =>
 test('a save survives process death from the moment it is confirmed', async () => {
   const app = await launchTestApp();
   await app.store.dispatch(saveTask(DRAFT));
-  await app.restart();
+  await app.restartApp();
   expect(await app.listPending()).toEqual(['2027-01-07 10:00 Water']);
 });
 
@@ -52,7 +52,7 @@ describe('a failed write', () => {
     const { app } = await attemptFailingSave();
     app.storage.clearFailures();
     await app.dispatch(saveTask(DRAFT));
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().tasks).toMatchObject([{ title: 'Water' }]);
   });
 });
@@ -62,7 +62,7 @@ test('a record that would not load again is refused, not confirmed', async () =>
   const result = await app.dispatch(
     updateRecord('tasks', 'one-off', task => ({ ...task, activatedAt: NaN })),
   );
-  await app.restart();
+  await app.restartApp();
   expect(result).toEqual(STORAGE_FAILURE);
   expect(app.getState().tasks).toEqual([createOneOffTask()]);
 });
@@ -72,7 +72,7 @@ describe('full storage', () => {
     const app = await launchTestApp({ tasks: [createOneOffTask()] });
     app.storage.capacity = 0;
     await app.dispatch(deleteRecord('tasks', 'one-off'));
-    await app.restart();
+    await app.restartApp();
     expect(app.getState().tasks).toEqual([]);
   });
 
@@ -82,8 +82,8 @@ describe('full storage', () => {
       { os: 'android' },
     );
     app.storage.capacity = 0;
-    app.kill();
-    await app.advance(200 * HOUR_MS);
+    app.killProcess();
+    await app.advanceBy(200 * HOUR_MS);
     expect(app.listFired()).toEqual(
       Array(100).fill(expect.stringContaining('Water')),
     );
@@ -101,7 +101,7 @@ describe('full storage', () => {
 test('1,500 notes of 500 characters load after a restart', async () => {
   const memoryItems = createLongNotes(1500);
   const app = await launchTestApp({ memoryItems });
-  await app.restart();
+  await app.restartApp();
   expect(app.getState().memoryItems).toEqual(memoryItems);
 });
 

@@ -37,7 +37,7 @@ describe('refreshSunTimes', () => {
 
   it('stores the position to two decimals', async () => {
     const app = await launchWithCache();
-    await app.restart();
+    await app.restartApp();
     expect(selectSunTimes(app.getState())).toMatchObject({
       date: '2027-01-07',
       lat: 39.9,
@@ -55,7 +55,7 @@ describe('refreshSunTimes', () => {
   it("computes today's times offline from an earlier day's position", async () => {
     const app = await launchWithCache();
     app.phone.isOnline = false;
-    await app.advance(DAY_MS);
+    await app.advanceBy(DAY_MS);
     await app.dispatch(refreshSunTimes());
     expect(selectSunTimes(app.getState())).toMatchObject({
       date: '2027-01-08',
@@ -77,7 +77,7 @@ describe('refreshSunTimes', () => {
     const app = await launchWithCache();
     app.phone.location.permissionStatus = 'blocked';
     await app.dispatch(refreshSunTimes());
-    await app.restart();
+    await app.restartApp();
     expect(selectSunTimes(app.getState())).toBeNull();
   });
 
@@ -90,7 +90,7 @@ describe('refreshSunTimes', () => {
       }),
     );
     await app.dispatch(refreshSunTimes());
-    await app.advance(LOOKUP_TIMEOUT_MS);
+    await app.advanceBy(LOOKUP_TIMEOUT_MS);
     resolveFix(URUMQI);
     await app.waitUntilIdle();
     expect(selectSunTimes(app.getState())).toBeNull();
@@ -107,7 +107,7 @@ describe('requestLocation', () => {
     await app.dispatch(requestLocation());
     expect(onSettingsOpened).not.toHaveBeenCalled();
 
-    await app.restart();
+    await app.restartApp();
     await app.dispatch(requestLocation());
     expect(onSettingsOpened).toHaveBeenCalledTimes(1);
   });

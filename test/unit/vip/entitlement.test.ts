@@ -21,9 +21,9 @@ const getStatus = () => selectVipStatus(app.getState());
 const getEntitlement = () => selectEntitlement(app.getState());
 
 const reopenAfter = async (durationMs: number) => {
-  app.kill();
+  app.killProcess();
   app.phone.clock.adjustBy(durationMs);
-  await app.open();
+  await app.openApp();
 };
 
 beforeEach(async () => {
@@ -42,9 +42,9 @@ describe('the price lookup', () => {
     app.phone.store.outcome = 'delayed';
     app.store.dispatch(loadVipProduct()).then(handleResult);
 
-    await app.advance(7999);
+    await app.advanceBy(7999);
     expect(handleResult).not.toHaveBeenCalled();
-    await app.advance(1);
+    await app.advanceBy(1);
     expect(handleResult).toHaveBeenCalledWith({ ok: false, error: 'failed' });
   });
 });
@@ -53,7 +53,7 @@ describe('a purchase', () => {
   test('is saved with the time of the check', async () => {
     await app.dispatch(purchaseVip());
     app.phone.isOnline = false;
-    await app.restart();
+    await app.restartApp();
 
     expect(getEntitlement()).toMatchObject({
       isVip: true,
@@ -66,8 +66,8 @@ describe('a purchase', () => {
     app.phone.store.outcome = 'delayed';
     app.store.dispatch(purchaseVip());
 
-    await app.advance(30_000);
-    await app.advance(30_000);
+    await app.advanceBy(30_000);
+    await app.advanceBy(30_000);
 
     expect(getStatus()).toBe('vip');
   });
@@ -82,7 +82,7 @@ describe('a purchase', () => {
     async (outcome, error) => {
       const expected = getEntitlement();
       app.phone.store.outcome = outcome;
-      await app.advance(MINUTE_MS);
+      await app.advanceBy(MINUTE_MS);
 
       expect(await app.dispatch(purchaseVip())).toEqual({ ok: false, error });
       expect(getEntitlement()).toBe(expected);
@@ -118,10 +118,10 @@ describe('a purchase', () => {
 describe('restore after a reinstall', () => {
   beforeEach(async () => {
     await app.dispatch(purchaseVip());
-    app.kill();
+    app.killProcess();
     app.storage.values.clear();
     await app.phone.store.deleteReceipt();
-    await app.open();
+    await app.openApp();
   });
 
   test('acceptance check 11: gives VIP with its expiry', async () => {
@@ -137,8 +137,8 @@ describe('restore after a reinstall', () => {
     app.phone.store.outcome = 'delayed';
     app.store.dispatch(restoreVip());
 
-    await app.advance(30_000);
-    await app.advance(30_000);
+    await app.advanceBy(30_000);
+    await app.advanceBy(30_000);
 
     expect(getStatus()).toBe('vip');
   });
@@ -166,7 +166,7 @@ describe('a saved VIP', () => {
       app.phone.store.outcome = outcome;
 
       await reopenAfter(DAY_MS);
-      await app.advance(8000);
+      await app.advanceBy(8000);
 
       expect(getEntitlement()).toMatchObject({
         isVip: true,
@@ -188,7 +188,7 @@ describe('a saved VIP', () => {
   test('ends as soon as the store reports no subscription', async () => {
     await app.phone.store.deleteReceipt();
 
-    await app.restart();
+    await app.restartApp();
 
     expect(getStatus()).toBe('free');
   });

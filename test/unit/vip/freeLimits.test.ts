@@ -136,7 +136,7 @@ test('a lapsed user is reminded of every task but cannot add one', async () => {
   await app.dispatch(purchaseVip());
   await app.phone.store.deleteReceipt();
 
-  await app.restart();
+  await app.restartApp();
 
   expect(await app.listPending()).toHaveLength(12);
   expect((await app.dispatch(saveRecord('tasks'))).ok).toBe(false);
