@@ -36,7 +36,7 @@ export const FAULTS: Record<string, (walk: Walk) => void> = {
     const failsCall = () => {
       remainingCallCount -= 1;
       if (remainingCallCount === 0) {
-        app.kill();
+        app.killProcess();
       }
       return remainingCallCount === 0 && random.drawBoolean();
     };
@@ -55,13 +55,13 @@ export const clearFaults = ({ app }: Walk): void => {
 const leaveApp = async ({ app, random }: Walk) => {
   await app.sendToBackground();
   if (random.drawBoolean()) {
-    app.kill();
+    app.killProcess();
   }
 };
 
 const damageValue = async ({ app, confirmed, random }: Walk) => {
   // A launch removes the keys of replaced generations, which nothing reads.
-  await app.restart();
+  await app.restartApp();
   const activeSessionId = app.getState().sessions.active?.id;
   const { values } = app.storage;
   const key = random.drawItem(
@@ -75,7 +75,7 @@ const damageValue = async ({ app, confirmed, random }: Walk) => {
     text.slice(0, -1),
     `\0${text}`,
   ]);
-  app.kill();
+  app.killProcess();
   values.set(key, damagedText);
 
   const name = key.replace(/^v1:\w+:/, '');
@@ -84,7 +84,7 @@ const damageValue = async ({ app, confirmed, random }: Walk) => {
     name === 'activeSession' ? activeSessionId : name.replace('sessions:', ''),
   );
 
-  await app.open();
+  await app.openApp();
   await app.dispatch(loadFinishedSessions());
   assert.ok(
     selectUnreportedDamageCount(app.getState()) > 0,
@@ -105,35 +105,35 @@ const damageValue = async ({ app, confirmed, random }: Walk) => {
 /** What happens between two actions, by name. Each leaves the app open. */
 export const DISRUPTIONS: Record<string, (walk: Walk) => Promise<void>> = {
   damagedValue: damageValue,
-  restart: ({ app }) => app.restart(),
+  restart: ({ app }) => app.restartApp(),
   waiting: ({ app, random }) =>
-    app.advance(random.drawInteger(MINUTE_MS, 30 * MINUTE_MS)),
+    app.advanceBy(random.drawInteger(MINUTE_MS, 30 * MINUTE_MS)),
   absence: async walk => {
     const { app, random } = walk;
     await leaveApp(walk);
-    await app.advance(
+    await app.advanceBy(
       random.drawInteger(0, random.drawBoolean(0.9) ? 3 * HOUR_MS : 2 * DAY_MS),
     );
     if (random.drawBoolean()) {
       await pressNotificationButton(walk);
     }
-    await app.open();
+    await app.openApp();
   },
   forceStop: async ({ app, random }) => {
-    app.kill();
+    app.killProcess();
     app.phone.scheduler.dropAlarms();
-    await app.advance(random.drawInteger(0, 2 * DAY_MS));
-    await app.open();
+    await app.advanceBy(random.drawInteger(0, 2 * DAY_MS));
+    await app.openApp();
   },
   clockJump: async walk => {
     const rangeMs = walk.random.drawItem([MINUTE_MS, DAY_MS, 200 * DAY_MS]);
     await leaveApp(walk);
     walk.app.phone.clock.adjustBy(walk.random.drawInteger(-rangeMs, rangeMs));
-    await walk.app.open();
+    await walk.app.openApp();
   },
   zoneJump: async ({ app, random }) => {
     app.phone.clock.timeZoneId = random.drawItem(ZONE_IDS);
-    await (random.drawBoolean() ? app.restart() : app.advance(MINUTE_MS));
+    await (random.drawBoolean() ? app.restartApp() : app.advanceBy(MINUTE_MS));
   },
   failingReads: async ({ app, random }) => {
     const before = [
@@ -142,7 +142,7 @@ export const DISRUPTIONS: Record<string, (walk: Walk) => Promise<void>> = {
     ];
     app.storage.beforeRead = () =>
       assert.ok(random.drawBoolean(0.7), 'Injected read failure');
-    await app.restart();
+    await app.restartApp();
     if (selectLoadStatus(app.getState()) === 'readFailed') {
       assert.deepEqual(
         [app.storage.values, app.phone.scheduler.requests],

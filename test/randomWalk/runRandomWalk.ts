@@ -42,7 +42,7 @@ const runStep = async (walk: Walk) => {
   }
   await random.drawItem(USER_ACTIONS)(walk);
   clearFaults(walk);
-  await app.open();
+  await app.openApp();
   // The user presses Retry on the banner.
   if (selectHasSchedulingFailed(app.getState())) {
     await app.dispatch(refillReminders());
@@ -66,12 +66,12 @@ export const runRandomWalk = async (seed: number, actionCount: number) => {
     if (walk.random.drawBoolean()) {
       await app.phone.store.purchase();
     }
-    await app.open();
+    await app.openApp();
     for (let index = 0; index < actionCount; index += 1) {
       walk.countEvent('action');
       await runStep(walk);
     }
-    await app.restart();
+    await app.restartApp();
     assertConsistent(walk);
     await assertRunsKept(walk);
     return { counts, violation: null };
