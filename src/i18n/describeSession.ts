@@ -1,10 +1,11 @@
 import { toWholeMinutes } from '../domain/special/history';
+import { padTwoDigits } from '../domain/time/clockText';
 import type { PlanTiming } from '../domain/special/phases';
 import { SECOND_MS } from '../domain/time/units';
 import { getLocalDay } from '../domain/time/wallTime';
 import type { SpecialSession } from '../types/special';
 import type { Instant } from '../types/time';
-import { type Localizer, padTwoDigits } from './localizer';
+import type { Localizer } from './localizer';
 
 /** Minutes and seconds, such as "04:30" or "90:00". */
 export const formatCountdown = (seconds: number): string =>

@@ -1,18 +1,13 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/zh-cn';
 import utc from 'dayjs/plugin/utc';
+import { formatMinute } from '../domain/time/clockText';
 import { toDateParts } from '../domain/time/dayNumber';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time/units';
 import { getLocalDay, getLocalMinute } from '../domain/time/wallTime';
 import type { FieldError } from '../types/fieldError';
 import type { Language } from '../types/settings';
-import type {
-  DayNumber,
-  Instant,
-  MinuteOfDay,
-  TimeZone,
-  Weekday,
-} from '../types/time';
+import type { DayNumber, Instant, TimeZone, Weekday } from '../types/time';
 import { getTranslator } from './translator';
 
 dayjs.extend(utc);
@@ -37,9 +32,6 @@ const RELATIVE_DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** 1970-01-04, a Sunday; adding an ISO weekday gives a day with that weekday. */
 const REFERENCE_SUNDAY: DayNumber = 3;
-
-export const padTwoDigits = (value: number): string =>
-  String(value).padStart(2, '0');
 
 export type Localizer = ReturnType<typeof createLocalizer>;
 
@@ -71,9 +63,6 @@ export const createLocalizer = (
     const isThisYear = toDateParts(day).year === toDateParts(today).year;
     return formatDay(day, isThisYear ? 'monthDayWithWeekday' : 'date');
   };
-
-  const formatMinute = (minute: MinuteOfDay): string =>
-    `${padTwoDigits(Math.floor(minute / 60))}:${padTwoDigits(minute % 60)}`;
 
   const formatTime = (instant: Instant): string =>
     formatMinute(getLocalMinute(instant, zone));

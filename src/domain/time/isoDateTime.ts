@@ -1,5 +1,7 @@
 import type { Instant, TimeZone } from '../../types/time';
+import { formatMinute } from './clockText';
 import { isIsoDate } from './dayNumber';
+import { MINUTE_MS, SECOND_MS } from './units';
 
 const ISO_DATE_TIME_PATTERN =
   /^(\d{4}-\d{2}-\d{2})[T ]((?:[01]\d|2[0-3]):[0-5]\d)(:[0-5]\d(?:\.\d{1,9})?)?(?:Z|([+-][01]\d):?([0-5]\d)?)$/;
@@ -17,8 +19,9 @@ export const parseIsoDateTime = (text: string): Instant | null => {
 /** Formats `instant` as local ISO 8601 text, such as `2027-01-07T09:00:00+08:00`. */
 export const toIsoDateTime = (instant: Instant, zone: TimeZone): string => {
   const offsetMs = zone.getOffsetMs(instant);
-  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  return new Date(instant + offsetMs)
-    .toISOString()
-    .replace(/(\.000)?Z$/, `${offsetMs < 0 ? '-' : '+'}${offset}`);
+  const utcText = new Date(instant + offsetMs).toISOString();
+  const omittedSuffix = instant % SECOND_MS === 0 ? '.000Z' : 'Z';
+  const sign = offsetMs < 0 ? '-' : '+';
+  const offset = formatMinute(Math.abs(offsetMs) / MINUTE_MS);
+  return utcText.slice(0, -omittedSuffix.length) + sign + offset;
 };
