@@ -6,7 +6,8 @@ import { CONTENT_COLUMN } from './Page.styles';
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
-    header: { backgroundColor: colors.primary },
+    // The overlap hides a hairline gap at fractional pixel densities.
+    header: { zIndex: 1, marginBottom: -1, backgroundColor: colors.primary },
     titleBar: {
       ...CONTENT_COLUMN,
       flexDirection: 'row',

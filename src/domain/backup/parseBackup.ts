@@ -39,10 +39,14 @@ const DECODING_ARTIFACTS = ['\ufffd', '\0'];
 
 const ENCODING_CHECK_PATTERN = /"encodingCheck"\s*:\s*"([^"\\]{0,20})"/;
 
+/** Well inside the stored range, so that the times derived from it can be saved. */
+const LATEST_IMPORTED_INSTANT = Date.UTC(2150, 0, 1);
+
 const IsoInstantSchema: InstantSchema = v.pipe(
   v.string(),
   v.transform(text => parseIsoDateTime(text) ?? NaN),
   EpochMsSchema,
+  v.maxValue(LATEST_IMPORTED_INSTANT),
 );
 
 class BackupValidationError extends Error {

@@ -51,7 +51,7 @@ export const IsoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
 
 export const CountSchema = createIntegerSchema({
   min: 0,
-  max: Number.MAX_SAFE_INTEGER,
+  max: Infinity,
 });
 
 const MinuteOfDaySchema = createIntegerSchema({ min: 0, max: 24 * 60 - 1 });

@@ -165,6 +165,7 @@ describe('an invalid record', () => {
       '1900-01-30',
     ],
     ['memoryItems', ITEM, 'stage', 9],
+    ['memoryItems', ITEM, 'nextDueAt', '2199-12-31T23:00:00Z'],
     ['memoryItems', ITEM, 'note', 'x'.repeat(501)],
     ['tasks', ONE_OFF, 'title', '  '],
     ['tasks', ONE_OFF, 'mode', 'weekly'],

@@ -1,14 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { readArticles } from '../../../scripts/content/readArticles';
 import {
   collectSerifCharacters,
-  FONT_DIRECTORY,
+  measureTotalFontMb,
   SERIF_FONT_PATH,
 } from '../../../scripts/content/serifFont';
 
-const MAX_TOTAL_FONT_BYTES = 2_500_000;
 const SCRIPT_PATH = join(__dirname, '../../../scripts/describeFont.mjs');
 
 // fontkit needs import.meta, which Jest lacks, so it runs in a child process.
@@ -27,8 +25,5 @@ test('the serif font has the PostScript name that iOS resolves', () => {
 });
 
 test('the bundled fonts total at most 2.5 MB', () => {
-  const totalBytes = readdirSync(FONT_DIRECTORY)
-    .map(fileName => statSync(join(FONT_DIRECTORY, fileName)).size)
-    .reduce((sum, size) => sum + size, 0);
-  expect(totalBytes).toBeLessThanOrEqual(MAX_TOTAL_FONT_BYTES);
+  expect(measureTotalFontMb()).toBeLessThanOrEqual(2.5);
 });
