@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Article } from './parseArticle';
 
-export const FONT_DIRECTORY = join(__dirname, '../../src/assets/fonts');
+const FONT_DIRECTORY = join(__dirname, '../../src/assets/fonts');
 export const SERIF_FONT_PATH = join(FONT_DIRECTORY, 'CunguiSerif.ttf');
 
 export const MAX_TOTAL_FONT_MB = 2.5;
