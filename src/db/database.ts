@@ -64,7 +64,8 @@ export const createDatabase = (store: KeyValueStore) => {
     };
     const summarySession = await unseenSummary.readValue(keys);
     storedDeviceData = { ...deviceData };
-    return { launchData, deviceData, summarySession };
+    const needsCleanUp = client.needsCleanUp(keys);
+    return { launchData, deviceData, summarySession, needsCleanUp };
   };
 
   /** Quarantines damaged values and deletes replaced generations. Safe to repeat. */

@@ -80,7 +80,7 @@ const createValueRepository = <Value>(
   };
 };
 
-/** Every `save` rejects a value that the next launch would set aside as damaged. */
+/** Every save rejects a value that the next launch would set aside as damaged. */
 export const createRepositories = (client: StorageClient) => {
   const sessionSchema = createSessionSchema(EpochMsSchema);
   const createCollection = <Name extends CollectionName>(

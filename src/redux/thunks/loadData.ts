@@ -26,11 +26,14 @@ export const loadData =
         return true;
       }
       try {
-        const { launchData, deviceData, summarySession } =
+        const { launchData, deviceData, summarySession, needsCleanUp } =
           await database.readLaunchData();
         dispatch(userDataLoaded(launchData));
         dispatch(deviceDataChanged(deviceData));
         dispatch(unseenSummaryLoaded(summarySession));
+        if (needsCleanUp) {
+          dispatch(cleanUpStorage());
+        }
       } catch (error) {
         const isNewer = error instanceof NewerStorageVersionError;
         const loadStatus = isNewer ? 'newerVersion' : 'readFailed';
@@ -42,6 +45,5 @@ export const loadData =
       if (selectUnreportedDamageCount(getState()) > 0) {
         dispatch(logDiagnostic('recordDamaged'));
       }
-      dispatch(cleanUpStorage());
       return true;
     });
