@@ -1,5 +1,5 @@
 import type { DateParts, DayNumber, LunarDate } from '../../types/time';
-import { toDateParts, toDayNumber } from '../time/dayNumber';
+import { toClampedDayNumber, toDateParts } from '../time/dayNumber';
 import { findLunarMonth, LUNAR_RANGE, toLunarDate } from './lunar';
 
 type MonthAndDay = Omit<DateParts, 'year'>;
@@ -7,7 +7,7 @@ type LunarMonthAndDay = Omit<LunarDate, 'year'>;
 
 /** February 29 falls on February 28 in a common `year`. */
 const getAnniversary = ({ month, day }: MonthAndDay, year: number): DayNumber =>
-  Math.min(toDayNumber(year, month, day), toDayNumber(year, month + 1, 0));
+  toClampedDayNumber(year, month, day);
 
 /** The first Gregorian anniversary of `date` on or after `fromDay`. */
 export const findNextAnniversary = (

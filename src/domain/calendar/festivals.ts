@@ -1,8 +1,6 @@
 import type { DateParts, DayNumber, LunarDate } from '../../types/time';
-import { getWeekday } from '../time/dayNumber';
+import { getWeekday, SUNDAY } from '../time/dayNumber';
 import { findLunarMonth } from './lunar';
-
-const SUNDAY = 7;
 
 const LUNAR_FESTIVALS = [
   { id: 'springFestival', month: 1, day: 1 },

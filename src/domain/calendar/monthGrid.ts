@@ -1,6 +1,6 @@
 import type { DayRange } from '../../types/holiday';
 import type { DateParts, DayNumber } from '../../types/time';
-import { getWeekday, toDayNumber } from '../time/dayNumber';
+import { getWeekStart, toDayNumber } from '../time/dayNumber';
 import { getCalendarDay, type CalendarDay } from './calendarDay';
 import { containsDay, listDays } from './dayRange';
 import { FIRST_TABLE_YEAR, LAST_TABLE_YEAR } from './lunar';
@@ -18,7 +18,7 @@ export const GRID_RANGE: DayRange = {
 /** Six weeks from the Monday on or before the first day of the month. */
 export const getMonthGridRange = ({ year, month }: YearMonth): DayRange => {
   const firstDay = toDayNumber(year, month, 1);
-  const start = firstDay - getWeekday(firstDay) + 1;
+  const start = getWeekStart(firstDay);
   return { start, end: start + GRID_DAY_COUNT - 1 };
 };
 

@@ -2,6 +2,9 @@ import type { DayNumber, Weekday } from '../../types/time';
 import {
   getDaysInMonth,
   getWeekday,
+  getWeekStart,
+  SATURDAY,
+  SUNDAY,
   toDateParts,
   toDayNumber,
 } from '../time/dayNumber';
@@ -10,9 +13,6 @@ import type { Fact } from './phrase';
 
 /** The longest gap between two occurrences of February 29. */
 const MAX_LEAP_YEAR_GAP = 8;
-
-export const SATURDAY = 6;
-export const SUNDAY = 7;
 
 export const findNextWeekday = (
   weekday: Weekday,
@@ -39,7 +39,7 @@ export const getDayInWeek = (
   today: DayNumber,
   weekOffset: number,
   weekday: Weekday,
-): DayNumber => today - getWeekday(today) + weekOffset * 7 + weekday;
+): DayNumber => getWeekStart(today) + weekOffset * 7 + weekday - 1;
 
 export const createFixedDay = (day: DayNumber): Fact => ({
   kind: 'day',

@@ -1,5 +1,5 @@
 import type { DayNumber } from '../../types/time';
-import { getDaysInMonth, toDateParts, toDayNumber } from '../time/dayNumber';
+import { toClampedDayNumber, toDateParts } from '../time/dayNumber';
 import { createFixedDay } from './dayFacts';
 import { UNRESOLVABLE } from './phrase';
 import type { Duration, Fact } from './phrase';
@@ -50,12 +50,7 @@ export const addDuration = (
     return fromDay + duration.value;
   }
   const { year, month, day } = toDateParts(fromDay);
-  const targetMonth = month + duration.value;
-  return toDayNumber(
-    year,
-    targetMonth,
-    Math.min(day, getDaysInMonth(year, targetMonth)),
-  );
+  return toClampedDayNumber(year, month + duration.value, day);
 };
 
 /** Minutes and hours are elapsed time; days and months name a day. */

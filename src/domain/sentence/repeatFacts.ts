@@ -1,8 +1,6 @@
 import type { Weekday } from '../../types/time';
-import { SATURDAY, SUNDAY } from './dayFacts';
+import { SATURDAY, SUNDAY, WEEKDAYS } from '../time/dayNumber';
 import type { Duration, Fact } from './phrase';
-
-const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const createInterval = (duration: Duration): Fact => ({
   kind: 'interval',
@@ -10,7 +8,7 @@ export const createInterval = (duration: Duration): Fact => ({
 });
 
 export const sortWeekdays = (weekdays: Weekday[]): Weekday[] =>
-  ALL_WEEKDAYS.filter(weekday => weekdays.includes(weekday));
+  WEEKDAYS.filter(weekday => weekdays.includes(weekday));
 
 export const createWeekdayRepeat = (weekdays: Weekday[]): Fact => ({
   kind: 'calendar',
@@ -18,9 +16,7 @@ export const createWeekdayRepeat = (weekdays: Weekday[]): Fact => ({
 });
 
 export const createRepeatExcluding = (weekdays: Weekday[]): Fact =>
-  createWeekdayRepeat(
-    ALL_WEEKDAYS.filter(weekday => !weekdays.includes(weekday)),
-  );
+  createWeekdayRepeat(WEEKDAYS.filter(weekday => !weekdays.includes(weekday)));
 
 /** Expands each `range` token to the weekdays between its neighbours. */
 export const expandWeekdayRanges = (tokens: (Weekday | 'range')[]): Weekday[] =>
@@ -30,7 +26,7 @@ export const expandWeekdayRanges = (tokens: (Weekday | 'range')[]): Weekday[] =>
     }
     const first = Number(tokens[index - 1]);
     const dayCount = (Number(tokens[index + 1]) - first + 7) % 7;
-    return ALL_WEEKDAYS.filter(weekday => (weekday - first + 7) % 7 < dayCount);
+    return WEEKDAYS.filter(weekday => (weekday - first + 7) % 7 < dayCount);
   });
 
 export const HOURLY = createInterval({ value: 1, unit: 'hour' });

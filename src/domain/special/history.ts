@@ -1,7 +1,7 @@
 import type { SpecialPlan, SpecialSession } from '../../types/special';
 import type { DayNumber, IsoDate } from '../../types/time';
 import { groupBy } from '../../utils/collections';
-import { fromIsoDate, getWeekday } from '../time/dayNumber';
+import { fromIsoDate, getWeekStart } from '../time/dayNumber';
 
 /** Seconds of work on each local day that has any. */
 export type WorkByDay = Map<DayNumber, number>;
@@ -57,8 +57,7 @@ export const getPeriodWork = (
   periodsAgo = 0,
 ): PeriodWork => {
   const dayCount = DAYS_PER_PERIOD[unit];
-  const currentFirstDay =
-    unit === 'week' ? today - getWeekday(today) + 1 : today;
+  const currentFirstDay = unit === 'week' ? getWeekStart(today) : today;
   const firstDay = currentFirstDay - periodsAgo * dayCount;
   const lastDay = firstDay + dayCount - 1;
   let workedSec = 0;

@@ -1,12 +1,7 @@
 import type { CalendarRule } from '../../types/task';
 import type { DayNumber } from '../../types/time';
 import { isWorkingDay } from '../calendar/holidays';
-import {
-  getDaysInMonth,
-  getWeekday,
-  toDateParts,
-  toDayNumber,
-} from '../time/dayNumber';
+import { getWeekday, toClampedDayNumber, toDateParts } from '../time/dayNumber';
 
 const findNextMatchingDay = (
   fromDay: DayNumber,
@@ -25,8 +20,7 @@ const findNextMonthlyDay = (
 ): DayNumber => {
   const { year, month, day } = toDateParts(fromDay);
   const targetMonth = day <= dayOfMonth ? month : month + 1;
-  const targetDay = Math.min(dayOfMonth, getDaysInMonth(year, targetMonth));
-  return toDayNumber(year, targetMonth, targetDay);
+  return toClampedDayNumber(year, targetMonth, dayOfMonth);
 };
 
 /** The first day on or after `fromDay` that `rule` selects. A weekday list must not be empty. */

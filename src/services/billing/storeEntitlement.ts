@@ -1,8 +1,4 @@
-import {
-  getDaysInMonth,
-  toDateParts,
-  toDayNumber,
-} from '../../domain/time/dayNumber';
+import { toClampedDayNumber, toDateParts } from '../../domain/time/dayNumber';
 import { DAY_MS } from '../../domain/time/units';
 import type { NativePurchase } from '../../specs/NativeBilling';
 import type { StoreEntitlement } from '../../types/entitlement';
@@ -26,12 +22,9 @@ const estimateNextRenewal = (purchasedAt: Instant, now: Instant): Instant => {
   const purchaseDay = getUtcDateParts(purchasedAt).day;
   const lowerBound = Math.max(now, purchasedAt);
   const { year, month } = getUtcDateParts(lowerBound);
-  const getRenewalInMonth = (renewalMonth: number): Instant => {
-    const day = Math.min(purchaseDay, getDaysInMonth(year, renewalMonth));
-    return (
-      toDayNumber(year, renewalMonth, day) * DAY_MS + (purchasedAt % DAY_MS)
-    );
-  };
+  const getRenewalInMonth = (renewalMonth: number): Instant =>
+    toClampedDayNumber(year, renewalMonth, purchaseDay) * DAY_MS +
+    (purchasedAt % DAY_MS);
   const renewalAt = getRenewalInMonth(month);
   return renewalAt > lowerBound ? renewalAt : getRenewalInMonth(month + 1);
 };

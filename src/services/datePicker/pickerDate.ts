@@ -1,7 +1,8 @@
 import { toDayNumber } from '../../domain/time/dayNumber';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/units';
-import { getWallDay } from '../../domain/time/wallTime';
+import { getWallDay, getWallMinute } from '../../domain/time/wallTime';
 import type { DayNumber } from '../../types/time';
+import { clampNumber } from '../../utils/numbers';
 import type { DatePickerProps } from './DatePicker';
 
 type PickerMode = DatePickerProps['mode'];
@@ -26,7 +27,7 @@ export const getPickerOptions = (mode: PickerMode, value: number) =>
     ? {
         mode,
         timeZoneName: PICKER_TIME_ZONE,
-        value: toNoon(Math.min(Math.max(value, FIRST_DAY), LAST_DAY)),
+        value: toNoon(clampNumber(value, FIRST_DAY, LAST_DAY)),
         minimumDate: toNoon(FIRST_DAY),
         maximumDate: toNoon(LAST_DAY),
       }
@@ -38,8 +39,5 @@ export const getPickerOptions = (mode: PickerMode, value: number) =>
 
 export const fromPickerDate = (mode: PickerMode, date: Date): number => {
   const wallTime = date.getTime();
-  const day = getWallDay(wallTime);
-  return mode === 'date'
-    ? day
-    : Math.floor((wallTime - day * DAY_MS) / MINUTE_MS);
+  return mode === 'date' ? getWallDay(wallTime) : getWallMinute(wallTime);
 };

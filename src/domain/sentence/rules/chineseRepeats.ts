@@ -1,9 +1,5 @@
-import {
-  createDayOfMonth,
-  LAST_DAY_OF_MONTH,
-  SATURDAY,
-  SUNDAY,
-} from '../dayFacts';
+import { SATURDAY, SUNDAY } from '../../time/dayNumber';
+import { createDayOfMonth, LAST_DAY_OF_MONTH } from '../dayFacts';
 import {
   CHINESE_NUMBER,
   NUMERAL_CHARACTER,

@@ -1,5 +1,5 @@
 import type { Weekday } from '../../../types/time';
-import { SUNDAY } from '../dayFacts';
+import { SUNDAY } from '../../time/dayNumber';
 import { parseChineseNumber } from '../numbers';
 import { source } from '../patterns';
 import { expandWeekdayRanges } from '../repeatFacts';

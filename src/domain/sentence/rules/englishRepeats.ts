@@ -1,4 +1,4 @@
-import { SATURDAY, SUNDAY } from '../dayFacts';
+import { SATURDAY, SUNDAY } from '../../time/dayNumber';
 import { regex, source, TIME_MARK } from '../patterns';
 import { UNRESOLVABLE } from '../phrase';
 import type { Fact, PhraseRule } from '../phrase';

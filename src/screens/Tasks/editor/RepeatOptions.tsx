@@ -5,6 +5,7 @@ import { SwitchRow } from '../../../components/Form/SwitchRow';
 import { TextField } from '../../../components/Form/TextField';
 import { AppText } from '../../../components/Text/AppText';
 import type { RepeatKind } from '../../../domain/tasks/scheduleDraft';
+import { WEEKDAYS } from '../../../domain/time/dayNumber';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { toggleNumber } from '../../../utils/collections';
 import type { ScheduleFieldProps } from './ScheduleFieldProps';
@@ -16,7 +17,6 @@ const REPEAT_KINDS: RepeatKind[] = [
   'weekdays',
   'monthly',
 ];
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DEFAULT_WINDOW = { startMinute: 9 * 60, endMinute: 18 * 60 };
 
 export const RepeatOptions = ({
