@@ -17,7 +17,6 @@ const DAYJS_LOCALES = { en: 'en', zh: 'zh-cn' };
 const DATE_PATTERNS = {
   date: { en: 'MMM D, YYYY', zh: 'YYYY年M月D日' },
   dateWithWeekday: { en: 'ddd, MMM D, YYYY', zh: 'YYYY年M月D日 ddd' },
-  month: { en: 'MMMM', zh: 'M月' },
   monthDay: { en: 'MMM D', zh: 'M月D日' },
   monthDayWithWeekday: { en: 'ddd, MMM D', zh: 'M月D日 ddd' },
   monthShort: { en: 'MMM', zh: 'M月' },
@@ -49,10 +48,8 @@ export const createLocalizer = (
       .locale(DAYJS_LOCALES[language])
       .format(DATE_PATTERNS[style][language]);
 
-  const formatWeekday = (
-    weekday: Weekday,
-    style: Extract<DateStyle, `weekday${string}`> = 'weekdayShort',
-  ): string => formatDay(REFERENCE_SUNDAY + weekday, style);
+  const formatWeekday = (weekday: Weekday): string =>
+    formatDay(REFERENCE_SUNDAY + weekday, 'weekdayShort');
 
   /** "Today", "Tomorrow" or "Yesterday", else the date, with its year if that differs. */
   const formatRelativeDay = (day: DayNumber): string => {

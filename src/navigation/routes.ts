@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CountdownPrefill } from '../domain/countdown/countdownDraft';
 import type { LimitName } from '../domain/vip/freeLimits';
-import type { Countdown } from '../types/countdown';
 
 export const ORIGIN_TABS = ['Today', 'ReviewTab', 'ToolsTab'] as const;
 
@@ -42,9 +42,7 @@ export type TabParams = {
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  CountdownEditor:
-    | { id?: string; prefill?: Partial<Omit<Countdown, 'id' | 'createdAt'>> }
-    | undefined;
+  CountdownEditor: { id?: string; prefill?: CountdownPrefill } | undefined;
   PlanEditor: { id?: string } | undefined;
   ReviewEditor:
     { id?: string; prefill?: { title: string; articleId: string } } | undefined;

@@ -1,6 +1,7 @@
 import type { DayRange } from '../../types/holiday';
 import type { Result } from '../../types/result';
 import type { DateParts, DayNumber, LunarDate } from '../../types/time';
+import { compactText } from '../../utils/compactText';
 import { createFailure, createSuccess } from '../../utils/result';
 import { containsDay } from '../calendar/dayRange';
 import {
@@ -30,10 +31,10 @@ const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
  * `2027年1月7日`. The day is not checked against the month's length.
  */
 export const parseDateParts = (text: string): DateParts | null => {
-  const compactText = text.normalize('NFKC').replace(/\s/g, '');
+  const dateText = compactText(text);
   const match =
-    SEPARATED_DATE_PATTERN.exec(compactText) ??
-    COMPACT_DATE_PATTERN.exec(compactText);
+    SEPARATED_DATE_PATTERN.exec(dateText) ??
+    COMPACT_DATE_PATTERN.exec(dateText);
   if (!match) {
     return null;
   }

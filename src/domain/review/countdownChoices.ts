@@ -1,9 +1,9 @@
+import { compactText } from '../../utils/compactText';
 import type { CountdownStatus } from '../countdown/countdownOrder';
 
 export const MAX_CHOICE_COUNT = 5;
 
-const normalizeText = (text: string): string =>
-  text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+const normalizeText = (text: string): string => compactText(text).toLowerCase();
 
 /**
  * The nearest countdowns that match `query` and still have an eve. The selected

@@ -1,6 +1,7 @@
 import type { FieldError, FieldErrors } from '../../types/fieldError';
 import type { Result } from '../../types/result';
 import type { WallTime } from '../../types/time';
+import { compactText } from '../../utils/compactText';
 import { createFailure, createSuccess } from '../../utils/result';
 import { INPUT_TIME_RANGE, type IntegerRange } from './limits';
 
@@ -35,9 +36,7 @@ export const parseInteger = (
   text: string,
   range: IntegerRange,
 ): Result<number, FieldError> => {
-  const normalized = text
-    .normalize('NFKC')
-    .replace(/\s/g, '')
+  const normalized = compactText(text)
     .replace(/^[−–—]/, '-')
     .replace(/。/g, '.')
     .replace(/(\d),(?=\d{3}(\D|$))/g, '$1');

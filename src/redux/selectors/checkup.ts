@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   selectHasSchedulingFailed,
+  selectLacksPermission,
   selectReminderState,
   selectScheduledUntil,
 } from '../slices/remindersSlice';
@@ -50,9 +51,8 @@ export const selectCheckupProblemCount = (state: RootState): number =>
 
 /** `partial` means that later reminders wait for a refill. */
 export const selectScheduleStatus = (state: RootState) => {
-  const { permission, isChannelBlocked, plannedCount } =
-    selectReminderState(state);
-  if (isChannelBlocked || (permission !== null && permission !== 'granted')) {
+  const { isChannelBlocked, plannedCount } = selectReminderState(state);
+  if (isChannelBlocked || selectLacksPermission(state)) {
     return 'blocked';
   }
   if (selectHasSchedulingFailed(state)) {

@@ -55,7 +55,7 @@ type SelectorState = WithSlice<typeof remindersSlice> &
 export const { reminderStateChanged } = remindersSlice.actions;
 export const { selectReminderState } = remindersSlice.selectors;
 
-const selectLacksPermission = ({ reminders }: SelectorState) =>
+export const selectLacksPermission = ({ reminders }: SelectorState) =>
   reminders.permission !== null && reminders.permission !== 'granted';
 
 /** True from the first saved reminder until the system prompt has been shown. */

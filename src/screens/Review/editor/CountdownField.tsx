@@ -1,10 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Chip } from '../../../components/Form/Chip';
 import { FieldGroup } from '../../../components/Form/FieldGroup';
 import { TextField } from '../../../components/Form/TextField';
 import { Row } from '../../../components/Layout/Flex';
 import { AppText } from '../../../components/Text/AppText';
-import { listCountdownStatuses } from '../../../domain/countdown/countdownOrder';
 import {
   listCountdownChoices,
   MAX_CHOICE_COUNT,
@@ -12,7 +11,7 @@ import {
 import { EXTRA_REVIEW_MINUTE } from '../../../domain/review/extraReview';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useLocalizer } from '../../../hooks/useLocalizer';
-import { selectCountdowns } from '../../../redux/slices/recordSlices';
+import { selectCountdownStatuses } from '../../../redux/selectors/countdowns';
 
 type Props = {
   selectedId: string | null;
@@ -20,12 +19,8 @@ type Props = {
 };
 
 export const CountdownField = ({ selectedId, onSelect }: Props) => {
-  const { t, today, formatMinute, formatRelativeDay } = useLocalizer();
-  const countdowns = useAppSelector(selectCountdowns);
-  const statuses = useMemo(
-    () => listCountdownStatuses(countdowns, today),
-    [countdowns, today],
-  );
+  const { t, formatMinute, formatRelativeDay } = useLocalizer();
+  const statuses = useAppSelector(selectCountdownStatuses);
   const [query, setQuery] = useState('');
   const { choices, matchCount } = listCountdownChoices(
     statuses,

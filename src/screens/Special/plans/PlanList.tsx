@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Timer from 'lucide-react-native/icons/timer';
 import { EmptyState } from '../../../components/Card/EmptyState';
+import { TileLink } from '../../../components/Card/TileLink';
 import { ListPage } from '../../../components/Page/ListPage';
 import { useLocalizer } from '../../../hooks/useLocalizer';
 import { HISTORY_ID } from '../../../navigation/specialDetailIds';
 import type { SpecialPlan } from '../../../types/special';
-import { HistoryLink } from './HistoryLink';
 import { PlanRow } from './PlanRow';
 
 type Props = {
@@ -23,7 +24,15 @@ export const PlanList = ({ plans, selectedId, onSelect }: Props) => {
     <ListPage
       title={t('tools.Special.title')}
       onBack={navigation.goBack}
-      overlap={<HistoryLink onPress={() => onSelect(HISTORY_ID)} />}
+      overlap={
+        <TileLink
+          icon={ChartColumn}
+          tone="violet"
+          title={t('special.history.title')}
+          detail={t('special.history.hint')}
+          onPress={() => onSelect(HISTORY_ID)}
+        />
+      }
       addAction={{ label: t('special.plans.add'), onPress: openEditor }}
       items={plans}
       getKey={plan => plan.id}

@@ -1,13 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { Touchable } from '../../../components/Button/Touchable';
 import { CoverageNote } from '../../../components/Calendar/CoverageNote';
-import { Icon } from '../../../components/Icon/Icon';
-import { IconTile } from '../../../components/Icon/IconTile';
-import { Column, Row } from '../../../components/Layout/Flex';
+import { TileLink } from '../../../components/Card/TileLink';
 import { Callout } from '../../../components/Status/Callout';
-import { AppText } from '../../../components/Text/AppText';
 import { countDays } from '../../../domain/calendar/dayRange';
 import {
   getScheduleCoverage,
@@ -56,17 +51,12 @@ export const NextHolidayRow = () => {
           total: dayCount,
         });
   return (
-    <Touchable onPress={() => openCalendar(Math.max(today, period.start))}>
-      <Row gap="md">
-        <IconTile icon={PartyPopper} tone="success" size="lg" />
-        <Column gap="none" fills>
-          <AppText variant="row">{title}</AppText>
-          <AppText variant="detail" color="muted">
-            {`${formatDayRange(period, localizer)} · ${t('today.holidayLength', { count: dayCount })}`}
-          </AppText>
-        </Column>
-        <Icon icon={ChevronRight} />
-      </Row>
-    </Touchable>
+    <TileLink
+      icon={PartyPopper}
+      tone="success"
+      title={title}
+      detail={`${formatDayRange(period, localizer)} · ${t('today.holidayLength', { count: dayCount })}`}
+      onPress={() => openCalendar(Math.max(today, period.start))}
+    />
   );
 };
