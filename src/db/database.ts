@@ -64,8 +64,7 @@ export const createDatabase = (store: KeyValueStore) => {
     };
     const summarySession = await unseenSummary.readValue(keys);
     storedDeviceData = { ...deviceData };
-    const needsCleanUp = client.needsCleanUp(keys);
-    return { launchData, deviceData, summarySession, needsCleanUp };
+    return { launchData, deviceData, summarySession };
   };
 
   /** Quarantines damaged values and deletes replaced generations. Safe to repeat. */

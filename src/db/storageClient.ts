@@ -126,14 +126,6 @@ export class StorageClient {
     this.generation = generation;
   }
 
-  /** True when a damaged value awaits quarantine or `keys` holds an obsolete key. */
-  needsCleanUp(keys: string[]): boolean {
-    return (
-      this.damagedValues.size > 0 ||
-      listObsoleteKeys(keys, this.generation).length > 0
-    );
-  }
-
   removeObsoleteKeys(keys: string[]): Promise<void> {
     return this.removeKeys(listObsoleteKeys(keys, this.generation));
   }

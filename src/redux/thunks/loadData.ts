@@ -26,14 +26,11 @@ export const loadData =
         return true;
       }
       try {
-        const { launchData, deviceData, summarySession, needsCleanUp } =
+        const { launchData, deviceData, summarySession } =
           await database.readLaunchData();
         dispatch(userDataLoaded(launchData));
         dispatch(deviceDataChanged(deviceData));
         dispatch(unseenSummaryLoaded(summarySession));
-        if (needsCleanUp) {
-          dispatch(cleanUpStorage());
-        }
       } catch (error) {
         const isNewer = error instanceof NewerStorageVersionError;
         const loadStatus = isNewer ? 'newerVersion' : 'readFailed';
@@ -45,5 +42,7 @@ export const loadData =
       if (selectUnreportedDamageCount(getState()) > 0) {
         dispatch(logDiagnostic('recordDamaged'));
       }
+      // Queued ahead of the first refill, which lets Today paint before it.
+      dispatch(cleanUpStorage());
       return true;
     });
